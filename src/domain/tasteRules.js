@@ -101,8 +101,12 @@ export const ADJUSTMENTS = {
   stopOnTime: { instruction: 'stop at the recipe’s {recipeTime}, before it turns harsh.' },
   slowDownDrip: { instruction: 'close the valve a little, so it takes the recipe’s {recipeTime}.' },
   speedUpDrip: { instruction: 'open the valve a little, so it takes the recipe’s {recipeTime}.' },
-  lowerHeat: { instruction: 'turn the heat down, so it takes the recipe’s {recipeTime}.' },
-  raiseHeat: { instruction: 'turn the heat up a little, so it takes the recipe’s {recipeTime}.' },
+  lowerHeat: {
+    instruction: 'turn the heat down, so the whole brew takes the recipe’s {recipeTime}.',
+  },
+  raiseHeat: {
+    instruction: 'turn the heat up a little, so the whole brew takes the recipe’s {recipeTime}.',
+  },
 
   fixChannelling: {
     instruction:
