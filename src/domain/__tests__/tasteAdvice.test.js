@@ -338,14 +338,12 @@ describe('any brew that the log allows', () => {
       }),
     }),
   );
-  const cases = fc
-    .sample(caseArbitrary, SAMPLE_OPTIONS)
-    .map(({ method, brew, taste }) => ({
-      method,
-      brew,
-      taste,
-      ...getTasteAdvice(method, brew, taste),
-    }));
+  const cases = fc.sample(caseArbitrary, SAMPLE_OPTIONS).map(({ method, brew, taste }) => ({
+    method,
+    brew,
+    taste,
+    ...getTasteAdvice(method, brew, taste),
+  }));
   const numericCases = cases.filter(({ change }) => change !== null);
   const weightCases = numericCases
     .filter(({ change }) => change.field !== 'tempC')
