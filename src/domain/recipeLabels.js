@@ -1,4 +1,10 @@
-import { formatCelsius, formatDuration, formatFahrenheit, formatGrams } from './format.js';
+import {
+  formatBrewTime,
+  formatCelsius,
+  formatDuration,
+  formatFahrenheit,
+  formatGrams,
+} from './format.js';
 import { formatRatio } from './ratio.js';
 
 // Each describe function returns one figure of a recipe card as { label, value, note }.
@@ -51,4 +57,12 @@ export function describeTemperature({ tempC, tempKind }) {
 export function describeBloom({ bloomWaterG, bloomSec }) {
   if (bloomWaterG === null) return { label: 'Bloom', value: 'None' };
   return { label: 'Bloom', value: formatGrams(bloomWaterG), note: formatDuration(bloomSec) };
+}
+
+/** Summarizes a log entry or a tasting in one line: "15 g to 250 g · 2:45 · Grind: 22 clicks". */
+export function summarizeBrew({ coffeeG, waterG, brewTimeSec, grindNote }) {
+  const parts = [`${formatGrams(coffeeG)} to ${formatGrams(waterG)}`];
+  if (brewTimeSec !== null) parts.push(formatBrewTime(brewTimeSec));
+  if (grindNote.trim() !== '') parts.push(`Grind: ${grindNote}`);
+  return parts.join(' · ');
 }
