@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` with 'active', 'background' or, on iOS, 'inactive'. */
+export function useAppStateChange(listener) {
+  const handleChange = useEffectEvent(listener);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => handleChange(appState));
+    return () => subscription.remove();
+  }, []);
+}
