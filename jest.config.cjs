@@ -1,5 +1,5 @@
 // `*.native.test.js` files run once under each phone preset. All other tests run in plain Node.
-const NATIVE_TEST_PATTERN = '\\.native\\.test\\.js$';
+const NATIVE_TEST_GLOB = '**/*.native.test.js';
 
 const UNTRANSPILED_PACKAGES = [
   '.*react-native.*',
@@ -13,8 +13,7 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testRegex: NATIVE_TEST_PATTERN,
-    testMatch: [],
+    testMatch: [NATIVE_TEST_GLOB],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.js'],
@@ -35,8 +34,8 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
-      testRegex: '\\.test\\.js$',
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', NATIVE_TEST_PATTERN],
+      testMatch: ['**/*.test.js', `!${NATIVE_TEST_GLOB}`],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
