@@ -30,13 +30,13 @@ function getExpiryMs({ expiresAt }) {
   return expiresAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(expiresAt);
 }
 
-function createEntitlement(purchase) {
-  const status = getExpiryMs(purchase) > Date.now() ? 'active' : 'expired';
+function createEntitlement(purchase, nowMs) {
+  const status = getExpiryMs(purchase) > nowMs ? 'active' : 'expired';
   return { ...purchase, status, token: `stand-in-token-${purchase.plan}` };
 }
 
 /** @returns {import('../src/services/billing.js').Billing} */
-export function createBillingStandIn(standInStore) {
+export function createBillingStandIn(standInStore, readWallMs = () => Date.now()) {
   const { readConfig, updateConfig } = standInStore.getState();
 
   // The delay follows the work, so that ending the app during a slow purchase interrupts a paid one.
@@ -49,11 +49,15 @@ export function createBillingStandIn(standInStore) {
     return result;
   }
 
+  function createNewPurchase(plan) {
+    return createPurchase(plan, PERIOD_DAYS[plan], readWallMs());
+  }
+
   async function recordPurchase(purchases, purchase) {
     await updateConfig({
       purchases: [...purchases.filter(({ plan }) => plan !== purchase.plan), purchase],
     });
-    return createEntitlement(purchase);
+    return createEntitlement(purchase, readWallMs());
   }
 
   return {
@@ -67,7 +71,7 @@ export function createBillingStandIn(standInStore) {
         const keptPurchases = purchases.filter(
           (other) => plan === 'lifetime' || other.plan === 'lifetime',
         );
-        return recordPurchase(keptPurchases, createPurchase(plan));
+        return recordPurchase(keptPurchases, createNewPurchase(plan));
       }),
 
     restore: (purchaseRef) =>
@@ -79,7 +83,7 @@ export function createBillingStandIn(standInStore) {
           throw new BillingError('unknownReference', 'purchaseRef is not in TEST_REFERENCES.');
         return recordPurchase(
           purchases,
-          purchases.find((purchase) => purchase.plan === plan) ?? createPurchase(plan),
+          purchases.find((purchase) => purchase.plan === plan) ?? createNewPurchase(plan),
         );
       }),
 
@@ -88,7 +92,7 @@ export function createBillingStandIn(standInStore) {
         const [longestPurchase] = [...purchases].sort(
           (first, second) => getExpiryMs(second) - getExpiryMs(first),
         );
-        return longestPurchase ? createEntitlement(longestPurchase) : NO_ENTITLEMENT;
+        return longestPurchase ? createEntitlement(longestPurchase, readWallMs()) : NO_ENTITLEMENT;
       }),
   };
 }
