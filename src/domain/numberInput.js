@@ -1,4 +1,4 @@
-import { isInRange, TEMPERATURE_RANGE_C, WATER_RANGE_G } from './limits.js';
+import { isInRange, TEMPERATURE_RANGE_C } from './limits.js';
 
 // Each parser returns { value } or { error }, where `error` is a sentence for the user.
 
@@ -25,8 +25,8 @@ function parseDecimal(numericText, range, unit) {
 
   const value = Number(text.replace(',', '.'));
   const groupedValue = Number(text.replace(/[.,]/, ''));
-  if (POSSIBLE_GROUPING.test(text) && groupedValue <= WATER_RANGE_G.max) {
-    return { error: `${text} is ambiguous: type ${groupedValue} or ${value}` };
+  if (POSSIBLE_GROUPING.test(text) && isInRange(groupedValue, range)) {
+    return { error: `${text} is ambiguous: type ${groupedValue} with no separator` };
   }
   if (!isInRange(value, range)) {
     return { error: `Must be between ${range.min} and ${range.max} ${unit}`, isOutOfRange: true };

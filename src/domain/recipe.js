@@ -87,15 +87,17 @@ export function buildRecipe(method, parameters = getParameters(method)) {
     water: formatGrams(waterG),
     temp: formatCelsius(tempC),
   };
+  const steps = buildSteps(method, waterG, templateValues);
   return {
     ...method,
     ...parameters,
     tempC,
     ratio: computeRatio(parameters),
-    bloomWaterG: scaleWater(method, method.bloomWaterG, waterG),
+    // The bloom is the first pour. Rounded separately, it could differ from that step by 1 g.
+    bloomWaterG: method.bloomWaterG === null ? null : steps.find(isPourStep).addedWaterG,
     ingredients,
     preparation: method.preparation.map((template) => renderTemplate(template, templateValues)),
-    steps: buildSteps(method, waterG, templateValues),
+    steps,
   };
 }
 
