@@ -33,8 +33,8 @@ function createNewerFormatError(key) {
 
 /**
  * Versioned records on an AsyncStorage-compatible `storage`, written through one queue. Reading
- * never writes. A record of a newer format is never overwritten, and a damaged record is copied to
- * a `damaged:` key before it is. Storage errors propagate to the caller.
+ * never writes. A record of a newer format is never overwritten or removed, and a damaged record is
+ * first copied to a `damaged:` key; only `clear` is exempt. Storage errors propagate to the caller.
  */
 export function createRecordStorage(storage) {
   const enqueueWrite = createTaskQueue();
@@ -48,15 +48,24 @@ export function createRecordStorage(storage) {
     return record;
   }
 
-  async function writePairs(pairs) {
-    for (const [key] of pairs) {
+  async function preserveUnreadableRecords(keys) {
+    for (const key of keys) {
       if (newerKeys.has(key)) throw createNewerFormatError(key);
       if (damagedTextByKey.has(key)) {
         await storage.multiSet([[DAMAGED_KEY_PREFIX + key, damagedTextByKey.get(key)]]);
         damagedTextByKey.delete(key);
       }
     }
+  }
+
+  async function writePairs(pairs) {
+    await preserveUnreadableRecords(pairs.map(([key]) => key));
     await storage.multiSet(pairs);
+  }
+
+  async function removeKeys(keys) {
+    await preserveUnreadableRecords(keys);
+    await storage.multiRemove(keys);
   }
 
   /** One record under one key. A missing or damaged record reads as `defaultData`. */
@@ -123,7 +132,7 @@ export function createRecordStorage(storage) {
 
       remove: (ids) =>
         enqueueWrite(() =>
-          forEachBatch(ids, (batch) => storage.multiRemove(batch.map((id) => prefix + id))),
+          forEachBatch(ids, (batch) => removeKeys(batch.map((id) => prefix + id))),
         ),
 
       /** Removes every item, including unreadable items and their `damaged:` copies. */

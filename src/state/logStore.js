@@ -149,9 +149,10 @@ export function createLogStore({ services, database, entitlement }) {
             await rollBackImport(plan);
             throw error;
           }
-          const replacedEntries = new Set(plan.replaced);
-          const keptEntries = get().entries.filter((entry) => !replacedEntries.has(entry));
+          const writtenIds = new Set(writtenEntries.map(({ id }) => id));
+          const keptEntries = get().entries.filter(({ id }) => !writtenIds.has(id));
           publishEntries([...keptEntries, ...writtenEntries].sort(compareNewestFirst));
+          set({ damagedIds: get().damagedIds.filter((id) => !writtenIds.has(id)) });
           return plan;
         }),
     };
