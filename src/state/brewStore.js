@@ -39,9 +39,8 @@ function serializeBrew({ id, recipe, session, startedAt }, now) {
   };
 }
 
-function deserializeBrew({ id, methodId, parameters, session, startedAt }, now) {
-  const recipe = buildRecipe(getMethod(methodId), parameters);
-  return { id, recipe, session: enterForeground(session, recipe.steps, now), startedAt };
+function deserializeBrew({ id, methodId, parameters, session, startedAt }) {
+  return { id, recipe: buildRecipe(getMethod(methodId), parameters), session, startedAt };
 }
 
 /** A cue that the device cannot play must not interrupt the brew, which the screen still shows. */
@@ -122,7 +121,7 @@ export function createBrewStore({ services, database, settings, snackbar, tastin
 
       async loadBrews() {
         const storedBrews = Object.values(await database.brews.read());
-        set({ savedBrews: storedBrews.map((stored) => deserializeBrew(stored, readClock())) });
+        set({ savedBrews: storedBrews.map(deserializeBrew) });
       },
 
       openNewBrew(methodId, parameters) {
@@ -131,7 +130,11 @@ export function createBrewStore({ services, database, settings, snackbar, tastin
         activateBrew({ id: services.createId(), recipe, session, startedAt: null });
       },
 
-      openSavedBrew: activateBrew,
+      /** The away time of an interrupted brew runs until the brew is reopened. */
+      openSavedBrew(brew) {
+        const session = enterForeground(brew.session, brew.recipe.steps, readClock());
+        activateBrew({ ...brew, session });
+      },
 
       discardBrew(id) {
         set({ savedBrews: listOtherSavedBrews(id) });
