@@ -24,6 +24,11 @@ export function createEntitlementStore({ services, database }) {
       if (cachedEntitlement && !hasStoreAnswer()) set({ entitlement: cachedEntitlement });
     }
 
+    /** An unreadable flag counts as set: an extra check is harmless, a missed purchase is not. */
+    function readPurchasePending() {
+      return database.isPurchasePending.read().catch(() => true);
+    }
+
     /** The flag only makes the next check earlier, so a failed write must not block a purchase. */
     function setPurchasePending(isPending) {
       return database.isPurchasePending.write(isPending).catch(() => {});
@@ -70,7 +75,7 @@ export function createEntitlementStore({ services, database }) {
       async refreshEntitlement() {
         if (billing === null) return;
         await loadCache();
-        const isPurchasePending = await database.isPurchasePending.read().catch(() => false);
+        const isPurchasePending = await readPurchasePending();
         const { entitlement, isTransacting } = get();
         if (isTransacting) return;
         if (!isPurchasePending && !isCheckDue(entitlement, readClock().wallMs)) return;
@@ -82,11 +87,12 @@ export function createEntitlementStore({ services, database }) {
 
       buyPlan: (planId) =>
         runTransaction(async () => {
+          const wasPending = await readPurchasePending();
           await setPurchasePending(true);
           try {
             await acceptAnswer(await billing.buy(planId));
           } catch (error) {
-            if (UNCHARGED_ERROR_CODES.includes(error.code)) await setPurchasePending(false);
+            if (UNCHARGED_ERROR_CODES.includes(error.code)) await setPurchasePending(wasPending);
             throw error;
           }
         }),
