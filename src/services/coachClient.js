@@ -10,7 +10,7 @@ import { isWithinLength } from '../domain/text.js';
  *   Rejects with a CodedError whose code is `offline`, `timeout`, `busy` or `badResponse`.
  */
 
-const BUSY_STATUSES = [429, 503];
+const ERROR_CODES_BY_STATUS = { 429: 'busy', 503: 'busy', 504: 'timeout' };
 
 // The platform defaults for these headers reveal the OS version and the user's languages.
 const FIXED_HEADERS = {
@@ -22,7 +22,7 @@ const FIXED_HEADERS = {
 function getErrorCode(error, deadlineSignal) {
   if (deadlineSignal.aborted) return 'timeout';
   if (!error.response) return 'offline';
-  return BUSY_STATUSES.includes(error.response.status) ? 'busy' : 'badResponse';
+  return ERROR_CODES_BY_STATUS[error.response.status] ?? 'badResponse';
 }
 
 async function postQuestion(serverUrl, body) {

@@ -69,11 +69,12 @@ export function createCoachStore({ services, database, entitlement }) {
     }
 
     async function chargeQuota(ask) {
-      if (await entitlement.getState().checkIsPro()) return;
-      if (getRemainingAskCount(get().quota, ask.localDay) === 0) {
+      const isPro = await entitlement.getState().checkIsPro();
+      if (!isPro && getRemainingAskCount(get().quota, ask.localDay) === 0) {
         throw new CodedError('quotaExceeded', `No asks remain for ${ask.localDay}.`);
       }
-      const quota = chargeAsk(get().quota, ask);
+      const quota = isPro ? get().quota : chargeAsk(get().quota, ask);
+      // Also written for Pro: storage may still hold the refunded charge of a retried ask.
       await database.quota.write(quota);
       set({ quota });
     }
