@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppSnackbar } from './src/components/AppSnackbar.js';
 import { AppThemeProvider } from './src/components/AppThemeProvider.js';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
+import { ModalBackground } from './src/components/ModalBackground.js';
 import { useLaunch } from './src/hooks/useLaunch.js';
 import { usePeriodicRefresh } from './src/hooks/usePeriodicRefresh.js';
 import { ServicesContext } from './src/hooks/useServices.js';
@@ -28,7 +29,9 @@ function AppContent({ services }) {
     <ServicesContext value={services}>
       <StoresContext value={stores}>
         <AppThemeProvider>
-          <RootNavigator />
+          <ModalBackground>
+            <RootNavigator />
+          </ModalBackground>
           <AppSnackbar />
         </AppThemeProvider>
       </StoresContext>

@@ -47,7 +47,7 @@ export function ActionButton({
     >
       {isLoading && <ActivityIndicator color={colors[tone]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={20} color={colors[tone]} />}
-      <AppText variant="button" tone={tone} style={tw`shrink text-center`}>
+      <AppText variant="bodyBold" tone={tone} style={tw`shrink text-center`}>
         {label}
       </AppText>
     </Touchable>

@@ -5,6 +5,7 @@ import { useAppTheme } from '../hooks/useAppTheme.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
 import { Icon } from './Icon.js';
+import { joinUnits } from './joinUnits.js';
 
 /** Shows the text of a taste advice. `children` are its actions. */
 export function AdviceCard({ title, text, children }) {
@@ -19,7 +20,7 @@ export function AdviceCard({ title, text, children }) {
           {title}
         </AppText>
       </View>
-      <AppText aria-live="polite">{text}</AppText>
+      <AppText aria-live="polite">{joinUnits(text)}</AppText>
       {children}
     </Card>
   );

@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAppTheme } from '../hooks/useAppTheme.js';
 import { ActionButton } from './ActionButton.js';
 import { AppText } from './AppText.js';
+import { useOpenModal } from './ModalBackground.js';
+
+const MAX_WIDTH = 420;
+const WINDOW_FRACTION = { width: 0.88, height: 0.84 };
 
 /** A centred dialog that is visible while mounted. Without `confirmLabel` it has one button. */
 export function AppDialog({
@@ -19,12 +22,13 @@ export function AppDialog({
   children,
 }) {
   const { tw } = useAppTheme();
+  const windowSize = useWindowDimensions();
   useAnnouncement(title);
+  useOpenModal();
 
-  // Paper's dialog does not avoid the keyboard.
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
+  // Not maxWidth or maxHeight on Dialog: on iOS, Paper applies those to only one of its two views.
+  const width = Math.min(MAX_WIDTH, windowSize.width * WINDOW_FRACTION.width);
+  const maxHeight = windowSize.height * WINDOW_FRACTION.height;
 
   return (
     <Portal>
@@ -32,9 +36,14 @@ export function AppDialog({
         visible
         dismissable={Boolean(onCancel)}
         onDismiss={onCancel}
-        style={tw`mx-0 max-h-[88%] w-[88%] max-w-dialog self-center rounded-xl`}
+        style={[tw`mx-0 self-center rounded-xl`, { width }]}
       >
-        <View role="dialog" aria-modal aria-label={title} style={tw`mt-0 shrink gap-5 p-5`}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[tw`mt-0 gap-5 p-5`, { maxHeight }]}
+        >
           <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={tw`gap-2.5`}>
             <AppText role="heading" variant="header">
               {title}

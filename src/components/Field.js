@@ -5,6 +5,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAppTheme } from '../hooks/useAppTheme.js';
 import { TYPOGRAPHY } from '../theme.js';
 import { AppText } from './AppText.js';
+import { joinUnits } from './joinUnits.js';
 
 export const DECIMAL_INPUT_PROPS = {
   inputMode: 'decimal',
@@ -17,7 +18,7 @@ export function FieldError({ error }) {
   if (!error) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="secondary" tone="error">
-      {error}
+      {joinUnits(error)}
     </AppText>
   );
 }
@@ -63,6 +64,8 @@ export function InputBox({ label, unit, hasError, style, onBlur, ...inputProps }
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

@@ -7,13 +7,13 @@ import { AppText } from './AppText.js';
 const WIDTH_PER_COLUMN = 120;
 
 /** Lays out `{ label, value, note }` figures in as many columns as fit, up to `maxColumnCount`. */
-export function FigureGrid({ figures, maxColumnCount = 3, valueVariant = 'title' }) {
+export function FigureGrid({ figures, maxColumnCount = 3, numberVariant = 'title' }) {
   const { tw } = useAppTheme();
   const { width, fontScale } = useWindowDimensions();
   const fittingCount = Math.floor(width / (WIDTH_PER_COLUMN * fontScale));
   const columnCount = Math.max(1, Math.min(maxColumnCount, fittingCount));
   // With three columns the first is wider, because it holds the grind's name.
-  const columnWidths = { 1: ['100%'], 2: ['52%', '48%'], 3: ['39%', '36%', '25%'] }[columnCount];
+  const columnWidths = { 1: ['100%'], 2: ['50%', '50%'], 3: ['39%', '36%', '25%'] }[columnCount];
 
   return (
     <View style={tw`flex-row flex-wrap gap-y-4`}>
@@ -26,7 +26,10 @@ export function FigureGrid({ figures, maxColumnCount = 3, valueVariant = 'title'
           <AppText variant="secondary" tone="muted">
             {label}
           </AppText>
-          <AppText variant={valueVariant} isTabular={/\d/.test(value)}>
+          <AppText
+            variant={/\d/.test(value) ? numberVariant : 'title'}
+            isTabular={/\d/.test(value)}
+          >
             {value}
           </AppText>
           {Boolean(note) && (

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { FlatList, Keyboard, View } from 'react-native';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { FAMILY_NAMES } from '../constants/families.js';
@@ -8,6 +8,7 @@ import { useAppTheme } from '../hooks/useAppTheme.js';
 import { EmptyState } from './EmptyState.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
+import { useOpenModal } from './ModalBackground.js';
 import { PictureRow } from './PictureRow.js';
 import { Screen, ScreenHeader } from './Screen.js';
 import { SearchField } from './SearchField.js';
@@ -56,10 +57,7 @@ function MethodOptions({ methods, selectedId, onSelect }) {
 /** A full-screen list of `methods` that is visible while mounted. */
 export function MethodPicker({ methods, selectedId, onSelect, onClose }) {
   const { tw } = useAppTheme();
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
+  useOpenModal();
 
   function selectMethod(methodId) {
     onSelect(methodId);
@@ -68,7 +66,8 @@ export function MethodPicker({ methods, selectedId, onSelect, onClose }) {
 
   return (
     <Portal>
-      <Modal visible onDismiss={onClose} style={tw`mb-0 mt-0`} contentContainerStyle={tw`flex-1`}>
+      {/* Not flex-1: on iOS, Paper stretches its inner view only if a height is set. */}
+      <Modal visible onDismiss={onClose} style={tw`mb-0 mt-0`} contentContainerStyle={tw`h-full`}>
         <View role="dialog" aria-modal aria-label={TITLE} style={tw`flex-1`}>
           <Screen>
             <ScreenHeader title={TITLE}>

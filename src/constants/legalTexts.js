@@ -20,10 +20,10 @@ export const LEGAL_DOCUMENTS = {
       },
       {
         heading: 'The coach',
-        text: 'When you tap Send, the method name and your question go to Pourwell’s server, which passes them to an AI model with that method’s standard recipe. Our server keeps neither the question nor the answer. The company that runs the model has its own terms, so leave personal details out.',
+        text: 'When you tap Send or Retry, the method name and your question go to Pourwell’s server, which passes them to an AI model with that method’s standard recipe. Our server keeps neither the question nor the answer. The company that runs the model has its own terms, so leave personal details out.',
       },
       {
-        text: 'Like any server, ours sees the network address that a question comes from. It holds a scrambled form of it briefly, to limit overuse, and never records it.',
+        text: 'Like any server, ours sees the network address that a question comes from. To limit overuse it keeps a scrambled form, which cannot be traced to the address after 30 minutes, and never records the address.',
       },
       {
         heading: 'Purchases',

@@ -1,4 +1,4 @@
-import { formatClock, formatGrams } from './format.js';
+import { formatBrewTime, formatGrams } from './format.js';
 import { formatRatio } from './ratio.js';
 import { roundTo } from './rounding.js';
 
@@ -26,12 +26,9 @@ function createAxis({ min, max }, intervals, formatTick) {
 }
 
 export function createTimeAxis(rangeSec) {
-  const formatHours = (tickSec) => `${roundTo(tickSec / HOUR_SEC, 2)} h`;
-  return createAxis(
-    rangeSec,
-    TIME_INTERVALS_SEC,
-    rangeSec.max < HOUR_SEC ? formatClock : formatHours,
-  );
+  // "2 h 50" fits beside the plot, where "2 h 50 min" does not.
+  const formatTick = (tickSec) => formatBrewTime(tickSec).replace(' min', '');
+  return createAxis(rangeSec, TIME_INTERVALS_SEC, formatTick);
 }
 
 export function createWeightAxis(rangeG) {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** The iOS counterpart of `aria-live`, which VoiceOver ignores: speaks `message` when it changes. */
+/** Speaks `message` when it changes. iOS ignores `aria-live`, and Android ignores it on Text. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

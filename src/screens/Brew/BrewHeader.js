@@ -1,28 +1,21 @@
 import { AppText } from '../../components/AppText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ScreenHeader } from '../../components/Screen.js';
+import { isInProgress } from '../../domain/brewSession.js';
 import { formatBrewTime } from '../../domain/format.js';
 import { isSteepStep } from '../../domain/recipe.js';
-import { isInProgress } from '../../domain/brewSession.js';
 import { useBrewStore, useSettingsStore } from '../../hooks/useStores.js';
 
 function TotalTime({ recipe }) {
   const elapsedTime = useBrewStore(({ reading }) => formatBrewTime(reading.totalElapsedSec));
   // Two times in hours and minutes do not fit beside the title on a narrow screen.
-  const separator = recipe.steps.some(isSteepStep) ? '\nof ' : ' / ';
+  const showsRecipeTime = !recipe.steps.some(isSteepStep);
   return (
-    <AppText
-      testID="total-time"
-      variant="title"
-      isTabular
-      maxFontSizeMultiplier={1}
-      style={{ textAlign: 'right' }}
-    >
+    <AppText testID="total-time" variant="title" isTabular maxFontSizeMultiplier={1}>
       {elapsedTime}
-      <AppText tone="muted" isTabular>
-        {separator}
-        {formatBrewTime(recipe.totalTimeSec)}
-      </AppText>
+      {showsRecipeTime && (
+        <AppText tone="muted" isTabular>{` / ${formatBrewTime(recipe.totalTimeSec)}`}</AppText>
+      )}
     </AppText>
   );
 }

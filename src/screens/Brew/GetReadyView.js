@@ -3,8 +3,10 @@ import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { FigureGrid } from '../../components/FigureGrid.js';
 import { PastBrews } from '../../components/PastBrews.js';
-import { RecipeChecklist } from '../../components/RecipeChecklist.js';
+import { PreparationList } from '../../components/PreparationList.js';
+import { RecipeSupplies } from '../../components/RecipeSupplies.js';
 import { ScreenBody, ScreenFooter } from '../../components/Screen.js';
+import { Section } from '../../components/Section.js';
 import { getParameters } from '../../domain/recipe.js';
 import {
   describeCoffee,
@@ -32,7 +34,7 @@ export function GetReadyView({ recipe }) {
         <Card testID="brew-parameters">
           <FigureGrid
             maxColumnCount={2}
-            valueVariant="header"
+            numberVariant="header"
             figures={[
               describeCoffee(recipe),
               describeWater(recipe),
@@ -46,7 +48,10 @@ export function GetReadyView({ recipe }) {
           />
         </Card>
         <PastBrews methodId={recipe.id} onUse={(entry) => changeParameters(getParameters(entry))} />
-        <RecipeChecklist recipe={recipe} />
+        <Section title="Before you start">
+          <PreparationList recipe={recipe} />
+        </Section>
+        <RecipeSupplies recipe={recipe} />
       </ScreenBody>
       <ScreenFooter>
         <ActionButton

@@ -46,7 +46,9 @@ export function PourGuide({ step, totalWaterG, isCompact }) {
   return (
     <Card style={isCompact ? tw`gap-1 px-3 py-1.5` : tw`gap-2 py-3`}>
       <View accessible style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
-        <AppText tone="muted">Scale should read</AppText>
+        <AppText tone="muted" maxFontSizeMultiplier={1.3}>
+          Scale should read
+        </AppText>
         <ExpectedWeight step={step} variant={isCompact ? 'headline' : 'display'} />
       </View>
       <View aria-hidden style={tw`h-2 rounded-full bg-hairline`}>

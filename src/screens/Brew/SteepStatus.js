@@ -14,14 +14,12 @@ export function SteepStatus({ brew: { recipe, session } }) {
   const readyTime = formatDayAndTime(getSteepReadyAtMs(session, recipe.steps), localDay);
 
   return (
-    <Card style={[tw`gap-0.5 p-3`, { backgroundColor: familyColors[recipe.family].tint }]}>
+    <Card style={[tw`gap-0 px-3 py-2.5`, { backgroundColor: familyColors[recipe.family].tint }]}>
       <AppText variant="title" style={tw`text-center`}>
         {isReady ? 'Finished' : 'Ready'} {readyTime}
       </AppText>
       <AppText variant="secondary" tone="muted" style={tw`text-center`}>
-        {isReady
-          ? 'Tap Next for the last steps.'
-          : 'You can close the app. Find it again on Methods.'}
+        {isReady ? 'Tap Next for the last steps.' : 'You can close the app until then.'}
       </AppText>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { MethodPicture } from '../../components/MethodPicture.js';
@@ -11,8 +11,8 @@ import { useBrewStore } from '../../hooks/useStores.js';
 import { TimerRing } from './TimerRing.js';
 
 // Font sizes as fractions of the dial's diameter.
-const FONT_SCALES = { primary: 0.31, secondary: 0.15, caption: 0.072 };
-const MAX_TEXT_WIDTH_SCALE = 0.76;
+const FONT_SCALES = { primary: 0.3, secondary: 0.15, caption: 0.072 };
+const MAX_TEXT_WIDTH_SCALE = 0.72;
 const DIGIT_WIDTH_EM = 0.62;
 const UNIT_SIZE_EM = 0.4;
 
@@ -20,6 +20,7 @@ const UNIT_SIZE_EM = 0.4;
 function DialText({ level, dialSize, text, unit = '', ...props }) {
   const widthEm = (text.length + unit.length * UNIT_SIZE_EM) * DIGIT_WIDTH_EM;
   const fontSize = dialSize * Math.min(FONT_SCALES[level], MAX_TEXT_WIDTH_SCALE / widthEm);
+  const lineHeight = Math.ceil(fontSize * 1.22);
   const isCaption = level === 'caption';
   return (
     <AppText
@@ -27,18 +28,11 @@ function DialText({ level, dialSize, text, unit = '', ...props }) {
       tone={isCaption ? 'muted' : 'text'}
       isTabular={!isCaption && unit === ''}
       maxFontSizeMultiplier={1}
-      style={{ fontSize, lineHeight: fontSize * 1.2 }}
+      style={{ fontSize, lineHeight, height: lineHeight }}
       {...props}
     >
       {text}
-      {unit !== '' && (
-        <AppText
-          variant="display"
-          style={{ fontSize: fontSize * UNIT_SIZE_EM, lineHeight: fontSize * 1.2 }}
-        >
-          {unit}
-        </AppText>
-      )}
+      {unit !== '' && <Text style={{ fontSize: fontSize * UNIT_SIZE_EM }}>{unit}</Text>}
     </AppText>
   );
 }
@@ -129,7 +123,7 @@ export function StepDial({ recipe, step, isPaused, size }) {
   return (
     <View
       style={[
-        tw.style('items-center justify-center self-center', !isTimedStep(step) && 'gap-1.5 pb-3'),
+        tw.style('items-center justify-center', !isTimedStep(step) && 'gap-1.5'),
         { width: size, height: size },
       ]}
     >

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { joinUnits } from '../../components/joinUnits.js';
 import { formatBrewTime, formatDuration, formatGrams } from '../../domain/format.js';
 import { isTimedStep } from '../../domain/recipe.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
@@ -13,12 +14,18 @@ import { useLogBrew } from './useLogBrew.js';
 function CatchUpOffer({ awaySec }) {
   const { tw } = useAppTheme();
   const catchUp = useBrewStore((state) => state.catchUp);
-  const message = `Paused while you were away for ${formatDuration(awaySec)}. The coffee kept brewing.`;
+  const message = joinUnits(`You were away for ${formatDuration(awaySec)}.`);
   useAnnouncement(message);
 
   return (
-    <Card style={tw`gap-2 bg-accentTint p-3`}>
-      <AppText role="alert" aria-live="polite" maxFontSizeMultiplier={1.3} style={tw`text-center`}>
+    <Card style={tw`gap-2 rounded-3xl bg-accentTint p-2`}>
+      <AppText
+        variant="rowTitle"
+        role="alert"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        style={tw`text-center`}
+      >
         {message}
       </AppText>
       <ActionButton

@@ -2,12 +2,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText.js';
+import { joinUnits } from '../../components/joinUnits.js';
 import { ScreenBody } from '../../components/Screen.js';
-import { clampToRange } from '../../domain/limits.js';
 import { isPourStep } from '../../domain/recipe.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
 import { BrewControls } from './BrewControls.js';
+import { DialFrame } from './DialFrame.js';
 import { PourGuide } from './PourGuide.js';
 import { SteepStatus } from './SteepStatus.js';
 import { StepDial } from './StepDial.js';
@@ -15,19 +16,12 @@ import { StepSegments } from './StepSegments.js';
 import { useBrewTicker } from './useBrewTicker.js';
 
 const COMPACT_HEIGHT = 720;
-// The height of everything except the dial, in the regular and the compact layout.
-const RESERVED_HEIGHT = { regular: 480, compact: 392 };
-const DIAL_SIZE_RANGE = { min: 168, max: 300 };
 
 export function StepView({ brew }) {
   const { tw } = useAppTheme();
   const insets = useSafeAreaInsets();
   const availableHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const isCompact = availableHeight < COMPACT_HEIGHT;
-  const dialSize = clampToRange(
-    availableHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'],
-    DIAL_SIZE_RANGE,
-  );
 
   const { recipe, session } = brew;
   const step = recipe.steps[session.stepIndex];
@@ -44,9 +38,14 @@ export function StepView({ brew }) {
   return (
     <>
       <StepSegments steps={recipe.steps} stepIndex={session.stepIndex} />
-      <ScreenBody style={isCompact ? tw`gap-2 px-4 pb-1 pt-2` : tw`gap-4 pb-2 pt-4`}>
-        <View accessible role="status" aria-live="polite" aria-label={announcement}>
-          <AppText tone="muted" style={tw`text-center`}>
+      <ScreenBody style={isCompact ? tw`gap-1.5 px-4 pb-0 pt-1.5` : tw`gap-4 pb-2 pt-4`}>
+        <View accessible role="status" aria-label={announcement}>
+          <AppText
+            variant={isCompact ? 'secondary' : 'body'}
+            tone="muted"
+            maxFontSizeMultiplier={1.5}
+            style={tw`text-center`}
+          >
             {position}
           </AppText>
           <AppText
@@ -59,11 +58,15 @@ export function StepView({ brew }) {
             {step.title}
           </AppText>
         </View>
-        <StepDial
-          recipe={recipe}
-          step={step}
-          isPaused={session.status === 'paused'}
-          size={dialSize}
+        <DialFrame
+          renderDial={(size) => (
+            <StepDial
+              recipe={recipe}
+              step={step}
+              isPaused={session.status === 'paused'}
+              size={size}
+            />
+          )}
         />
         {session.status === 'steeping' && <SteepStatus brew={brew} />}
         {hasPourGuide && (
@@ -71,10 +74,14 @@ export function StepView({ brew }) {
         )}
         <View testID="step-text" style={tw`gap-1`}>
           <AppText variant={isCompact ? 'body' : 'instruction'} style={tw`text-center`}>
-            {step.text}
+            {joinUnits(step.text)}
           </AppText>
           {signPrompt !== '' && (
-            <AppText variant={isCompact ? 'button' : 'title'} tone="accent" style={tw`text-center`}>
+            <AppText
+              variant={isCompact ? 'bodyBold' : 'title'}
+              tone="accent"
+              style={tw`text-center`}
+            >
               {signPrompt}
             </AppText>
           )}

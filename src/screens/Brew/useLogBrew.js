@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { createDraft } from '../../domain/brewEntry.js';
+import { BREW_TIME_RANGE_SEC, isInRange } from '../../domain/limits.js';
 import { useStores } from '../../hooks/useStores.js';
 
 /** Returns a function that ends the active brew and opens the editor with what was really brewed. */
@@ -16,7 +17,10 @@ export function useLogBrew() {
       draft: {
         ...createDraft(activeBrew.recipe),
         brewedAt: activeBrew.startedAt,
-        brewTimeSec: reading.totalElapsedSec,
+        // A forgotten steep can exceed the longest time that the log accepts.
+        brewTimeSec: isInRange(reading.totalElapsedSec, BREW_TIME_RANGE_SEC)
+          ? reading.totalElapsedSec
+          : null,
         taste: tasting?.taste,
       },
     });

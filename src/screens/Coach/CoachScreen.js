@@ -1,18 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton.js';
+import { AppList } from '../../components/AppList.js';
 import { AppText } from '../../components/AppText.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { LoadingState } from '../../components/LoadingState.js';
 import { Screen, ScreenHeader } from '../../components/Screen.js';
-import { LIST_PROPS } from '../../constants/listProps.js';
 import { FREE_DAILY_ASK_LIMIT } from '../../domain/limits.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
 import { useCoachStore } from '../../hooks/useStores.js';
 import { AskCard } from './AskCard.js';
 import { QuestionForm } from './QuestionForm.js';
 import { useRemainingAskCount } from './useRemainingAskCount.js';
+
+// After a send, the form keeps at most this share of the window, so that the answer is in view.
+const MAX_FORM_SHARE = 0.42;
 
 function AskCounter() {
   const { tw } = useAppTheme();
@@ -67,23 +70,30 @@ export function CoachScreen({ route }) {
   const loadAsks = useCoachStore((state) => state.loadAsks);
   const methodId = route.params?.methodId ?? null;
   const isTab = methodId === null;
+  const listRef = useRef(null);
+  const { height } = useWindowDimensions();
 
   useEffect(() => {
     loadAsks();
   }, [loadAsks]);
+
+  function revealNewestAsk() {
+    const offset = listRef.current?.getFirstItemOffset() - height * MAX_FORM_SHARE;
+    if (offset > 0) listRef.current.scrollToOffset({ offset, animated: true });
+  }
 
   return (
     <Screen hasTabBar={isTab}>
       <ScreenHeader title="Coach" leaveButton={isTab ? undefined : 'back'}>
         <AskCounter />
       </ScreenHeader>
-      <FlashList
-        {...LIST_PROPS}
+      <AppList
+        ref={listRef}
         data={asks}
         keyExtractor={(ask) => ask.id}
         renderItem={renderAsk}
         contentContainerStyle={tw`pb-4`}
-        ListHeaderComponent={<QuestionForm initialMethodId={methodId} />}
+        ListHeaderComponent={<QuestionForm initialMethodId={methodId} onSent={revealNewestAsk} />}
         ListEmptyComponent={EmptyHistory}
       />
     </Screen>

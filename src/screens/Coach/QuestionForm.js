@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppDialog } from '../../components/AppDialog.js';
@@ -19,7 +19,7 @@ import { useRemainingAskCount } from './useRemainingAskCount.js';
 
 const DISCLOSURE = 'The method name and your question, and nothing else, go to an AI model.';
 
-export function QuestionForm({ initialMethodId }) {
+export function QuestionForm({ initialMethodId, onSent }) {
   const { tw, isLargeText } = useAppTheme();
   const [methodId, setMethodId] = useState(initialMethodId);
   const [question, setQuestion] = useState('');
@@ -40,9 +40,13 @@ export function QuestionForm({ initialMethodId }) {
   async function submitQuestion() {
     setSendError(null);
     try {
-      await sendQuestion(methodId, question);
+      const ask = await sendQuestion(methodId, question);
       // Text typed while the answer was loading is the next question.
       setQuestion((currentText) => (currentText === question ? '' : currentText));
+      AccessibilityInfo.announceForAccessibility(
+        ask.answer ?? getCoachFailureMessage(ask.failureCode),
+      );
+      onSent();
     } catch (error) {
       handleAskError(error);
     }
@@ -77,7 +81,7 @@ export function QuestionForm({ initialMethodId }) {
       <TextField
         multiline
         label="Your question"
-        placeholder="What would you like to fix or understand?"
+        placeholder="Ask about this method"
         note={`${characterCount}/${MAX_QUESTION_LENGTH}`}
         error={
           characterCount > MAX_QUESTION_LENGTH

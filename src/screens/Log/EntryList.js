@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ActionButton } from '../../components/ActionButton.js';
+import { AppList } from '../../components/AppList.js';
 import { DeleteEntryDialog } from '../../components/DeleteEntryDialog.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { LIST_PROPS } from '../../constants/listProps.js';
 import { getMethod } from '../../data/methods.js';
 import { formatMonth } from '../../domain/dates.js';
 import { filterEntries } from '../../domain/logQueries.js';
@@ -30,8 +29,7 @@ export const EntryList = memo(function EntryList({ filter, onClearFilter }) {
 
   return (
     <GestureHandlerRootView style={tw`flex-1`}>
-      <FlashList
-        {...LIST_PROPS}
+      <AppList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item, index }) => (

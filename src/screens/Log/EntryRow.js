@@ -13,6 +13,7 @@ import { formatRatio } from '../../domain/ratio.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
 import { useClockStore } from '../../hooks/useStores.js';
 
+const MAX_PRESS_DISTANCE = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 function DeleteIndicator() {
@@ -33,21 +34,23 @@ export const EntryRow = memo(function EntryRow({ entry, monthHeading, onRequestD
   const navigation = useNavigation();
   const localDay = useClockStore((state) => state.localDay);
   const swipeableRef = useRef(null);
-  // A pointer swipe also ends in a press, which must not open the editor.
-  const isSwipingRef = useRef(false);
+  const pressStartXRef = useRef(0);
 
   const method = getMethod(entry.methodId);
   const dateTime = formatDateTime(entry.brewedAt, localDay);
   const ratio = formatRatio(entry.ratio);
 
-  function openEditor() {
-    if (!isSwipingRef.current) navigation.navigate('LogEditor', { entry });
+  function openEditor({ nativeEvent }) {
+    // A swipe with a mouse also ends in a press. A screen reader's press has no position.
+    const isSwipe =
+      nativeEvent.pageX > 0 && pressStartXRef.current - nativeEvent.pageX > MAX_PRESS_DISTANCE;
+    if (!isSwipe) navigation.navigate('LogEditor', { entry });
   }
 
   return (
     <>
       {monthHeading && (
-        <AppText role="heading" aria-level={2} variant="button" style={tw`px-4 pb-1 pt-4`}>
+        <AppText role="heading" aria-level={2} variant="bodyBold" style={tw`px-4 pb-1 pt-4`}>
           {monthHeading}
         </AppText>
       )}
@@ -55,15 +58,10 @@ export const EntryRow = memo(function EntryRow({ entry, monthHeading, onRequestD
         ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderDeleteIndicator}
-        onSwipeableOpenStartDrag={() => {
-          isSwipingRef.current = true;
-        }}
+
         onSwipeableWillOpen={() => {
           swipeableRef.current.close();
           onRequestDelete(entry);
-        }}
-        onSwipeableClose={() => {
-          isSwipingRef.current = false;
         }}
       >
         <View style={tw`bg-background`}>
@@ -75,6 +73,9 @@ export const EntryRow = memo(function EntryRow({ entry, monthHeading, onRequestD
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={() => onRequestDelete(entry)}
             testID="entry-row"
+            onPressIn={({ nativeEvent }) => {
+              pressStartXRef.current = nativeEvent.pageX;
+            }}
             onPress={openEditor}
           >
             <AppText variant="rowTitle">{ratio}</AppText>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
@@ -9,12 +9,12 @@ import { useAppTheme } from '../../hooks/useAppTheme.js';
 
 const FADE_DURATION_MS = 180;
 
-export function CollapsibleSection({ title, icon, children }) {
+export function CollapsibleSection({ title, icon, isInitiallyExpanded = true, style, children }) {
   const { tw, colors } = useAppTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   return (
-    <View style={tw`border-b border-hairline`}>
+    <View style={[tw`border-b border-hairline`, style]}>
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -26,11 +26,13 @@ export function CollapsibleSection({ title, icon, children }) {
         </AppText>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.muted} />
       </Touchable>
-      {isExpanded && (
-        <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={tw`gap-3 pb-4`}>
-          {children}
-        </Animated.View>
-      )}
+      <LayoutAnimationConfig skipEntering>
+        {isExpanded && (
+          <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={tw`gap-3 pb-4`}>
+            {children}
+          </Animated.View>
+        )}
+      </LayoutAnimationConfig>
     </View>
   );
 }

@@ -2,14 +2,17 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton.js';
+import { Deferred } from '../../components/Deferred.js';
 import { PastBrews } from '../../components/PastBrews.js';
-import { RecipeChecklist } from '../../components/RecipeChecklist.js';
+import { PreparationList } from '../../components/PreparationList.js';
+import { RecipeSupplies } from '../../components/RecipeSupplies.js';
 import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../components/Screen.js';
 import { getMethod } from '../../data/methods.js';
 import { createDraft } from '../../domain/brewEntry.js';
 import { buildRecipe, getParameters } from '../../domain/recipe.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
 import { useOpenBrew } from '../../hooks/useOpenBrew.js';
+import { CollapsibleSection } from './CollapsibleSection.js';
 import { GrindScale } from './GrindScale.js';
 import { LastCupTaste } from './LastCupTaste.js';
 import { MethodEssays } from './MethodEssays.js';
@@ -52,11 +55,21 @@ export function MethodDetailScreen({ navigation, route }) {
         <RecipeCard method={method} recipe={recipe} onChangeDose={setDose} />
         {isLargeText && secondaryActions}
         <PastBrews methodId={method.id} />
-        <StepList recipe={recipe} />
-        <RecipeChecklist recipe={recipe} />
-        <GrindScale method={method} />
-        <MethodEssays method={method} />
-        <LastCupTaste recipe={recipe} />
+        <Deferred>
+          <CollapsibleSection
+            title="Before you start"
+            icon="kettle-outline"
+            isInitiallyExpanded={false}
+            style={tw`-mt-4`}
+          >
+            <PreparationList recipe={recipe} />
+          </CollapsibleSection>
+          <StepList recipe={recipe} />
+          <RecipeSupplies recipe={recipe} />
+          <GrindScale method={method} />
+          <LastCupTaste recipe={recipe} />
+          <MethodEssays method={method} />
+        </Deferred>
       </ScreenBody>
       <ScreenFooter>
         <ActionButton icon="play" label="Brew now" onPress={() => openBrew(method.id, recipe)} />

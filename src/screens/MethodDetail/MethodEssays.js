@@ -2,14 +2,26 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
+import { joinUnits } from '../../components/joinUnits.js';
 import { ListItem } from '../../components/ListItem.js';
 import { CollapsibleSection } from './CollapsibleSection.js';
+
+/** The first sentence of `text` names the mistake. */
+function Mistake({ text }) {
+  const leadLength = text.indexOf('. ') + 1;
+  return (
+    <ListItem>
+      <AppText variant="bodyBold">{text.slice(0, leadLength)}</AppText>
+      {joinUnits(text.slice(leadLength))}
+    </ListItem>
+  );
+}
 
 export const MethodEssays = memo(function MethodEssays({ method }) {
   return (
     <View>
       <CollapsibleSection title="Why it works" icon="lightbulb-outline">
-        <AppText>{method.theory}</AppText>
+        <AppText>{joinUnits(method.theory)}</AppText>
       </CollapsibleSection>
       <CollapsibleSection title="Food pairing" icon="food-croissant">
         <AppText>{method.pairing}</AppText>
@@ -19,7 +31,7 @@ export const MethodEssays = memo(function MethodEssays({ method }) {
       </CollapsibleSection>
       <CollapsibleSection title="Common mistakes" icon="alert-outline">
         {method.mistakes.map((mistake) => (
-          <ListItem key={mistake}>{mistake}</ListItem>
+          <Mistake key={mistake} text={mistake} />
         ))}
       </CollapsibleSection>
     </View>

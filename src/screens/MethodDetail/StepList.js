@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
+import { joinUnits } from '../../components/joinUnits.js';
 import { Section } from '../../components/Section.js';
 import { formatBrewTime, formatGrams } from '../../domain/format.js';
 import { isPourStep, isSteepStep, isTimedStep } from '../../domain/recipe.js';
@@ -22,7 +23,7 @@ function StepRow({ step }) {
       </View>
       <View style={tw.style('pt-0.5', !isLargeText && 'flex-1')}>
         <AppText variant="rowTitle">{step.title}</AppText>
-        <AppText tone="muted">{step.text}</AppText>
+        <AppText tone="muted">{joinUnits(step.text)}</AppText>
       </View>
       <View style={tw.style('min-w-12 pt-0.5', !isLargeText && 'items-end')}>
         {step.targetWaterG !== null && (

@@ -30,18 +30,19 @@ function BrewAgainCard({ entry }) {
 }
 
 /** The cards above the method list: steeps, interrupted brews and the latest logged brew. */
-export function BrewCards() {
+export function BrewCards({ listedMethods }) {
   const { tw } = useAppTheme();
   const savedBrews = useBrewStore((state) => state.savedBrews);
   const latestEntry = useLogStore((state) => state.latestEntry);
+  const showsLatestEntry = listedMethods.some(({ id }) => id === latestEntry?.methodId);
 
-  if (savedBrews.length === 0 && latestEntry === null) return null;
+  if (savedBrews.length === 0 && !showsLatestEntry) return null;
   return (
     <View style={tw`gap-2 px-4 pt-2`}>
       {savedBrews.map((brew) => (
         <SavedBrewCard key={brew.id} brew={brew} />
       ))}
-      {latestEntry && <BrewAgainCard entry={latestEntry} />}
+      {showsLatestEntry && <BrewAgainCard entry={latestEntry} />}
     </View>
   );
 }

@@ -40,7 +40,7 @@ export const FamilyHeading = memo(function FamilyHeading({ family, methodCount }
   return (
     <View style={tw`flex-row flex-wrap items-center gap-x-2 px-4 pb-1 pt-4`}>
       <View style={[tw`h-2 w-2 rounded-full`, { backgroundColor: familyColors[family].ink }]} />
-      <AppText role="heading" aria-level={2} variant="button" style={tw`grow`}>
+      <AppText role="heading" aria-level={2} variant="bodyBold" style={tw`grow`}>
         {FAMILY_NAMES[family]}
       </AppText>
       <AppText variant="secondary" tone="muted">

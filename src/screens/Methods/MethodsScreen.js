@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 
 import { ActionButton } from '../../components/ActionButton.js';
+import { AppList } from '../../components/AppList.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { FAMILIES, FAMILY_NAMES } from '../../constants/families.js';
-import { LIST_PROPS } from '../../constants/listProps.js';
 import { METHODS } from '../../data/methods.js';
 import { searchMethods } from '../../domain/methodSearch.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
@@ -57,11 +56,8 @@ export function MethodsScreen() {
   const { tw } = useAppTheme();
   const listRef = useRef(null);
   const [{ query, family }, setFilter] = useState({ query: '', family: null });
-  const items = useMemo(
-    () => groupByFamily(searchMethods(METHODS, query, family)),
-    [query, family],
-  );
-  const isFiltered = query.trim() !== '' || family !== null;
+  const methods = useMemo(() => searchMethods(METHODS, query, family), [query, family]);
+  const items = useMemo(() => groupByFamily(methods), [methods]);
 
   function changeFilter(changes) {
     setFilter({ query, family, ...changes });
@@ -77,15 +73,14 @@ export function MethodsScreen() {
         style={tw`min-h-14 pl-4 pr-2`}
       />
       <FamilyChips selectedFamily={family} onSelect={(value) => changeFilter({ family: value })} />
-      <FlashList
-        {...LIST_PROPS}
+      <AppList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         contentContainerStyle={tw`pb-4`}
-        ListHeaderComponent={isFiltered ? null : BrewCards}
+        ListHeaderComponent={<BrewCards listedMethods={methods} />}
         ListEmptyComponent={
           <NoResults
             query={query}

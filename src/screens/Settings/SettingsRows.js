@@ -51,7 +51,8 @@ export function SwitchRow({ settingName, icon, title, description }) {
     <View style={tw.style(ROW_CLASSES)}>
       <RowContent icon={icon} title={title} description={description} aria-hidden />
       <Switch
-        aria-label={title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={title}
         accessibilityHint={description}
         value={isEnabled}
         onValueChange={(value) => updateSettings({ [settingName]: value })}

@@ -76,6 +76,12 @@ describe('Manage or cancel subscription', () => {
   });
 });
 
+test('names a switch with the prop that the native Switch reads', async () => {
+  await renderSettings();
+
+  expect(screen.getByLabelText('Haptics')).toHaveProp('accessibilityLabel', 'Haptics');
+});
+
 test('applies the chosen theme to system surfaces', async () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   await renderSettings();
