@@ -9,11 +9,16 @@ import { ModalBackground } from './src/components/ModalBackground.js';
 import { useLaunch } from './src/hooks/useLaunch.js';
 import { usePeriodicRefresh } from './src/hooks/usePeriodicRefresh.js';
 import { ServicesContext } from './src/hooks/useServices.js';
-import { StoresContext } from './src/hooks/useStores.js';
+import { StoresContext, useSnackbarStore } from './src/hooks/useStores.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { createStores } from './src/state/createStores.js';
 
 preventAutoHideAsync();
+
+function SnackbarHost() {
+  const message = useSnackbarStore((state) => state.message);
+  return message && <AppSnackbar key={message} message={message} />;
+}
 
 function AppContent({ services }) {
   const [stores] = useState(() => createStores(services));
@@ -32,7 +37,7 @@ function AppContent({ services }) {
           <ModalBackground>
             <RootNavigator />
           </ModalBackground>
-          <AppSnackbar />
+          <SnackbarHost />
         </AppThemeProvider>
       </StoresContext>
     </ServicesContext>

@@ -23,8 +23,6 @@ function createPlatformProject(platform) {
     ],
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/test/support/SvgMock.js',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

@@ -1,10 +1,11 @@
 /* Removes two differences between the browser preview and a phone. */
 
 /*
- * A covered stack screen keeps its layout on a phone. In a browser React Navigation sets
+ * On a phone, a covered screen or an inactive tab keeps its layout and is not drawn. In a browser
+ * React Navigation draws inactive tabs behind the active one, and gives a covered screen
  * `display: none`, where FlashList measures every row as 0 high and so mounts all of them.
  */
-[aria-hidden='true'][style*='display: none'] {
+[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
   display: flex !important;
   visibility: hidden;
 }

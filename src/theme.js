@@ -1,10 +1,16 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { configureFonts } from 'react-native-paper';
 import { create as createTailwind } from 'twrnc';
 
-export const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_700Bold };
+export const FONT_SOURCES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};
 
 // Each weight is its own family: Android does not select a bundled font file by fontWeight.
 export const FONTS = {

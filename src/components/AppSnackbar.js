@@ -4,16 +4,13 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAppTheme } from '../hooks/useAppTheme.js';
 import { useSnackbarStore } from '../hooks/useStores.js';
 
-export function AppSnackbar() {
+export function AppSnackbar({ message }) {
   const { tw } = useAppTheme();
-  const message = useSnackbarStore((state) => state.message);
   const dismissMessage = useSnackbarStore((state) => state.dismissMessage);
   useAnnouncement(message);
 
-  if (message === null) return null;
   return (
     <Snackbar
-      key={message}
       visible
       duration={Snackbar.DURATION_SHORT}
       onDismiss={dismissMessage}

@@ -21,7 +21,17 @@ const OVERLAY_OPTIONS = {
   gestureEnabled: false,
 };
 
-// With inline requires, `getComponent` defers a screen's modules until it first opens.
+// With inline requires, a screen's module is evaluated by the first call of its `getComponent`.
+const SCREENS = [
+  { name: 'MethodDetail', getComponent: () => MethodDetailScreen },
+  { name: 'Brew', getComponent: () => BrewScreen },
+  { name: 'LogEditor', getComponent: () => LogEditorScreen, options: OVERLAY_OPTIONS },
+  { name: 'MethodCoach', getComponent: () => CoachScreen },
+  { name: 'Paywall', getComponent: () => PaywallScreen, options: OVERLAY_OPTIONS },
+  { name: 'Restore', getComponent: () => RestoreScreen },
+  { name: 'Legal', getComponent: () => LegalScreen },
+];
+
 export function RootNavigator() {
   const theme = useAppTheme();
   const refreshClock = useClockStore((state) => state.refreshClock);
@@ -34,17 +44,9 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={TabNavigator} />
-        <Stack.Screen name="MethodDetail" getComponent={() => MethodDetailScreen} />
-        <Stack.Screen name="MethodCoach" getComponent={() => CoachScreen} />
-        <Stack.Screen name="Brew" getComponent={() => BrewScreen} />
-        <Stack.Screen
-          name="LogEditor"
-          getComponent={() => LogEditorScreen}
-          options={OVERLAY_OPTIONS}
-        />
-        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={OVERLAY_OPTIONS} />
-        <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
-        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+        {SCREENS.map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

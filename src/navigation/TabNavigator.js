@@ -8,6 +8,7 @@ import { LogScreen } from '../screens/Log/LogScreen.js';
 import { MethodsScreen } from '../screens/Methods/MethodsScreen.js';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen.js';
 import { TYPOGRAPHY } from '../theme.js';
+import { TabPreloader } from './TabPreloader.js';
 
 const BottomTabs = createBottomTabNavigator();
 
@@ -25,6 +26,7 @@ export function TabNavigator() {
 
   return (
     <BottomTabs.Navigator
+      layout={(props) => <TabPreloader {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

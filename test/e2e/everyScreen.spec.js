@@ -6,8 +6,6 @@ import { SCREEN_TOURS } from '../support/screenTours.js';
 import { createEntries } from '../support/seedData.js';
 import { expect, test } from './fixtures.js';
 
-const FADE_DURATION_MS = 400;
-
 /** Runs in the page. Returns the visible texts that overflow their box or the window's width. */
 function findClippedTexts() {
   function isInHorizontalScroller(element) {
@@ -51,7 +49,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
         (request) => !request.url().startsWith(previewUrl) && problems.push(request.url()),
       );
 
-      await runTour(app, () => page.clock.runFor(FADE_DURATION_MS));
+      await runTour(app, () => app.finishAnimations());
 
       expect(problems).toEqual([]);
     });
@@ -60,7 +58,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
       test(`have no serious axe violation in the ${colorScheme} theme`, async ({ app, page }) => {
         await page.emulateMedia({ colorScheme });
         await runTour(app, async (screenName) => {
-          await page.clock.runFor(FADE_DURATION_MS);
+          await app.finishAnimations();
           expect.soft(await findSeriousViolations(app), screenName).toEqual([]);
         });
       });
@@ -70,7 +68,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
       await page.setViewportSize(getViewport(320, 568));
       await emulateFontScale(page, 2);
       await runTour(app, async (screenName) => {
-        await page.clock.runFor(FADE_DURATION_MS);
+        await app.finishAnimations();
         expect.soft(await page.evaluate(findClippedTexts), screenName).toEqual([]);
       });
     });

@@ -2,6 +2,7 @@ import { createStorageItems, START_MS } from './seedData.js';
 
 // Longer than the interval in which Brew mode treats a second tap as a double tap.
 const TAP_SEPARATION_MS = 400;
+const ANIMATION_DURATION_MS = 400;
 
 /** The page object for the built preview. */
 export class AppPage {
@@ -36,6 +37,10 @@ export class AppPage {
   async pauseClock() {
     const nowMs = await this.page.evaluate(() => Date.now());
     await this.page.clock.pauseAt(nowMs + 5000);
+  }
+
+  finishAnimations() {
+    return this.page.clock.runFor(ANIMATION_DURATION_MS);
   }
 
   advanceClock(durationMs) {

@@ -12,7 +12,7 @@ export async function fireAndFlush(element, eventName, ...eventData) {
 }
 
 export async function pressControl(role, name) {
-  await fireAndFlush(screen.getByRole(role, { name }), 'press');
+  await fireAndFlush(screen.getByRole(role, { name }), 'press', { nativeEvent: {} });
 }
 
 export async function pressButton(name) {

@@ -22,7 +22,7 @@ for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   );
 }
 
-// FlashList's own jestSetup replaces FlashList with an export that version 2.0.2 does not have.
+// Jest has no layout engine, so FlashList gets the sizes of a phone screen and a list row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),

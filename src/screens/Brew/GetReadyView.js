@@ -1,6 +1,7 @@
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { Deferred } from '../../components/Deferred.js';
 import { FigureGrid } from '../../components/FigureGrid.js';
 import { PastBrews } from '../../components/PastBrews.js';
 import { PreparationList } from '../../components/PreparationList.js';
@@ -47,11 +48,16 @@ export function GetReadyView({ recipe }) {
             onChange={(grindNote) => changeParameters({ grindNote })}
           />
         </Card>
-        <PastBrews methodId={recipe.id} onUse={(entry) => changeParameters(getParameters(entry))} />
-        <Section title="Before you start">
-          <PreparationList recipe={recipe} />
-        </Section>
-        <RecipeSupplies recipe={recipe} />
+        <Deferred>
+          <PastBrews
+            methodId={recipe.id}
+            onUse={(entry) => changeParameters(getParameters(entry))}
+          />
+          <Section title="Before you start">
+            <PreparationList recipe={recipe} />
+          </Section>
+          <RecipeSupplies recipe={recipe} />
+        </Deferred>
       </ScreenBody>
       <ScreenFooter>
         <ActionButton

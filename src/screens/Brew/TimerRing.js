@@ -15,7 +15,8 @@ import { TICK_INTERVAL_MS } from './useBrewTicker.js';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const STROKE_WIDTH_SCALE = 0.046;
+const CIRCLE_PROPS = { cx: 150, cy: 150, r: 143, strokeWidth: 14, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * CIRCLE_PROPS.r;
 // An SVG circle starts at 3 o'clock; the ring starts at 12.
 const ROTATION_STYLE = { transform: [{ rotate: '-90deg' }] };
 
@@ -24,9 +25,6 @@ export function TimerRing({ step, size, color }) {
   const { tw, colors } = useAppTheme();
   const { brew: brewStore } = useStores();
   const progress = useSharedValue(0);
-  const strokeWidth = size * STROKE_WIDTH_SCALE;
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
 
   useEffect(() => {
     progress.set(getStepProgress(step, brewStore.getState().reading.stepElapsedMs));
@@ -37,19 +35,18 @@ export function TimerRing({ step, size, color }) {
   }, [brewStore, progress, step]);
 
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - progress.get()),
+    strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
   }));
-  const circleProps = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth };
 
   return (
     <View aria-hidden style={[tw`absolute`, ROTATION_STYLE]}>
-      <Svg width={size} height={size}>
-        <Circle {...circleProps} stroke={colors.hairline} />
+      <Svg width={size} height={size} viewBox="0 0 300 300">
+        <Circle {...CIRCLE_PROPS} stroke={colors.hairline} />
         <AnimatedCircle
-          {...circleProps}
+          {...CIRCLE_PROPS}
           stroke={color}
           strokeLinecap="round"
-          strokeDasharray={[circumference, circumference]}
+          strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
           animatedProps={animatedProps}
         />
       </Svg>

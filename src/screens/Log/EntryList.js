@@ -20,7 +20,7 @@ function getMonthHeading(entry, previousEntry) {
   return previousEntry && formatMonth(previousEntry.brewedAt) === month ? null : month;
 }
 
-export const EntryList = memo(function EntryList({ filter, onClearFilter }) {
+export const EntryList = memo(function EntryList({ ref, filter, onClearFilter }) {
   const { tw } = useAppTheme();
   const allEntries = useLogStore((state) => state.entries);
   const entries = useMemo(() => filterEntries(allEntries, filter), [allEntries, filter]);
@@ -30,6 +30,7 @@ export const EntryList = memo(function EntryList({ filter, onClearFilter }) {
   return (
     <GestureHandlerRootView style={tw`flex-1`}>
       <AppList
+        ref={ref}
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item, index }) => (

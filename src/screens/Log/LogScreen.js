@@ -83,8 +83,7 @@ export function LogScreen({ navigation, route }) {
           {isEmpty ? (
             <EmptyLog onOpenMethods={() => navigation.navigate('Methods')} />
           ) : (
-            // The key resets the filter and the scroll position, so that a new entry is visible.
-            <EntryBrowser key={route.params?.addedEntryId} />
+            <EntryBrowser addedEntryId={route.params?.addedEntryId} />
           )}
           <FAB
             icon="plus"

@@ -3,6 +3,7 @@ import { Controller, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
+import { Deferred } from '../../components/Deferred.js';
 import { DECIMAL_INPUT_PROPS, Field, TextField } from '../../components/Field.js';
 import { MethodField } from '../../components/MethodField.js';
 import { TastePicker } from '../../components/TastePicker.js';
@@ -109,55 +110,57 @@ export const EntryFields = memo(function EntryFields({ form, isNewEntry }) {
         />
       </View>
       <LiveRatio control={control} />
-      <View style={rowStyle}>
+      <Deferred>
+        <View style={rowStyle}>
+          <FormTextField
+            {...columnProps}
+            {...DECIMAL_INPUT_PROPS}
+            name="tempC"
+            label="Temperature"
+            unit="°C"
+          />
+          <FormTextField {...columnProps} name="grindNote" label="Grind note" enterKeyHint="done" />
+        </View>
         <FormTextField
-          {...columnProps}
-          {...DECIMAL_INPUT_PROPS}
-          name="tempC"
-          label="Temperature"
-          unit="°C"
-        />
-        <FormTextField {...columnProps} name="grindNote" label="Grind note" enterKeyHint="done" />
-      </View>
-      <FormTextField
-        control={control}
-        name="brewTimeSec"
-        label="Brew time"
-        placeholder="Seconds or m:ss"
-        getNote={describeBrewTime}
-        // The decimal keypad has no colon. Android shows its default keyboard for this type.
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        enterKeyHint="done"
-        selectTextOnFocus
-      />
-      <Field label="Date and time">
-        <Controller
           control={control}
-          name="brewedAt"
-          render={({ field }) => (
-            <DateTimeInput
-              value={new Date(field.value)}
-              onChange={(date) => field.onChange(date.toISOString())}
-            />
-          )}
+          name="brewTimeSec"
+          label="Brew time"
+          placeholder="Seconds or m:ss"
+          getNote={describeBrewTime}
+          // The decimal keypad has no colon. Android shows its default keyboard for this type.
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          enterKeyHint="done"
+          selectTextOnFocus
         />
-      </Field>
-      <Field label="How did it taste?">
-        <Controller
+        <Field label="Date and time">
+          <Controller
+            control={control}
+            name="brewedAt"
+            render={({ field }) => (
+              <DateTimeInput
+                value={new Date(field.value)}
+                onChange={(date) => field.onChange(date.toISOString())}
+              />
+            )}
+          />
+        </Field>
+        <Field label="How did it taste?">
+          <Controller
+            control={control}
+            name="taste"
+            render={({ field }) => <TastePicker value={field.value} onChange={field.onChange} />}
+          />
+        </Field>
+        <FormTextField
           control={control}
-          name="taste"
-          render={({ field }) => <TastePicker value={field.value} onChange={field.onChange} />}
+          name="notes"
+          label="Tasting notes"
+          placeholder="The beans, the flavours, what to try next"
+          getNote={(text) => `${countCharacters(text)}/${MAX_NOTES_LENGTH}`}
+          multiline
         />
-      </Field>
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Tasting notes"
-        placeholder="The beans, the flavours, what to try next"
-        getNote={(text) => `${countCharacters(text)}/${MAX_NOTES_LENGTH}`}
-        multiline
-      />
+      </Deferred>
     </>
   );
 });

@@ -28,7 +28,7 @@ export function LogEditorScreen({ navigation, route }) {
     mode: 'onChange',
     resolver: yupResolver(ENTRY_FORM_SCHEMA),
   });
-  const { isDirty, isValid } = form.formState;
+  const { isDirty, isSubmitting, isValid } = form.formState;
   const { isConfirming, cancelLeave, confirmLeave, skipConfirmation } =
     useLeaveConfirmation(isDirty);
 
@@ -72,6 +72,7 @@ export function LogEditorScreen({ navigation, route }) {
           <ActionButton
             label="Save"
             disabled={!isValid}
+            isLoading={isSubmitting}
             onPress={form.handleSubmit(saveValues)}
             style={tw`grow-3`}
           />

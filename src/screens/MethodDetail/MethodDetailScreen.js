@@ -54,8 +54,8 @@ export function MethodDetailScreen({ navigation, route }) {
         <MethodIntro method={method} />
         <RecipeCard method={method} recipe={recipe} onChangeDose={setDose} />
         {isLargeText && secondaryActions}
-        <PastBrews methodId={method.id} />
         <Deferred>
+          <PastBrews methodId={method.id} />
           <CollapsibleSection
             title="Before you start"
             icon="kettle-outline"

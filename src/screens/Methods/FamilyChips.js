@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ChoiceChip } from '../../components/ChoiceChip.js';
 import { FAMILIES, FAMILY_NAMES } from '../../constants/families.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
 
-export function FamilyChips({ selectedFamily, onSelect }) {
+export const FamilyChips = memo(function FamilyChips({ selectedFamily, onSelect }) {
   const { tw, colors, familyColors } = useAppTheme();
   return (
     <View role="radiogroup" aria-label="Family">
@@ -32,4 +33,4 @@ export function FamilyChips({ selectedFamily, onSelect }) {
       </ScrollView>
     </View>
   );
-}
+});

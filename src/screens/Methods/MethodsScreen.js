@@ -9,6 +9,7 @@ import { FAMILIES, FAMILY_NAMES } from '../../constants/families.js';
 import { METHODS } from '../../data/methods.js';
 import { searchMethods } from '../../domain/methodSearch.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
+import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { BrewCards } from './BrewCards.js';
 import { FamilyChips } from './FamilyChips.js';
 import { FamilyHeading, MethodRow } from './MethodListItems.js';
@@ -55,13 +56,16 @@ function NoResults({ query, family, onClearFamily, onClearAll }) {
 export function MethodsScreen() {
   const { tw } = useAppTheme();
   const listRef = useRef(null);
-  const [{ query, family }, setFilter] = useState({ query: '', family: null });
+  const [query, setQuery] = useState('');
+  const [family, setFamily] = useState(null);
   const methods = useMemo(() => searchMethods(METHODS, query, family), [query, family]);
   const items = useMemo(() => groupByFamily(methods), [methods]);
 
-  function changeFilter(changes) {
-    setFilter({ query, family, ...changes });
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  useScrollReset(listRef, methods);
+
+  function clearFilters() {
+    setQuery('');
+    setFamily(null);
   }
 
   return (
@@ -69,10 +73,10 @@ export function MethodsScreen() {
       <SearchField
         placeholder={`Search ${METHODS.length} methods`}
         value={query}
-        onChangeText={(text) => changeFilter({ query: text })}
+        onChangeText={setQuery}
         style={tw`min-h-14 pl-4 pr-2`}
       />
-      <FamilyChips selectedFamily={family} onSelect={(value) => changeFilter({ family: value })} />
+      <FamilyChips selectedFamily={family} onSelect={setFamily} />
       <AppList
         ref={listRef}
         data={items}
@@ -85,8 +89,8 @@ export function MethodsScreen() {
           <NoResults
             query={query}
             family={family}
-            onClearFamily={() => changeFilter({ family: null })}
-            onClearAll={() => changeFilter({ query: '', family: null })}
+            onClearFamily={() => setFamily(null)}
+            onClearAll={clearFilters}
           />
         }
       />

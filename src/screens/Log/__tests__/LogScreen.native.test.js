@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
-  fireAndFlush,
-  openTab,
+  advanceTime, fireAndFlush, openTab,
   pressButton,
   pressControl,
   queryHeading,
@@ -26,6 +26,19 @@ test('shows an edited rating in the row', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: ENTRY_ROW_NAME })).toHaveAccessibleName(/2 of 5 stars/);
+});
+
+test.each([
+[-100, true],
+[-30, false],
+])('a swipe of %d points asks to delete: %s', async (translationX, isConfirmationExpected) => {
+await renderApp({ entryCount: 1 });
+await openTab('Log');
+
+act(() => fireGestureHandler(getByGestureTestId('swipe-to-delete'), [{ translationX }]));
+await advanceTime(200);
+
+expect(queryHeading('Delete this brew?') !== null).toBe(isConfirmationExpected);
 });
 
 describe('the screen reader’s Delete action', () => {
