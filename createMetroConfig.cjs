@@ -4,6 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // The address is inlined by a cached transform. Without this, a build keeps the previous value.
+  config.cacheVersion = `coachUrl=${process.env.EXPO_PUBLIC_COACH_URL ?? ''}`;
 
   config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
