@@ -23,7 +23,14 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/']),
   expoConfig,
-  { rules: { eqeqeq: 'error', 'no-shadow': 'error', 'prefer-const': 'error' } },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      eqeqeq: 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+    },
+  },
   {
     files: ['index.js', 'App.js', 'src/**', 'server/**'],
     ignores: ['**/__tests__/**'],

@@ -42,8 +42,9 @@ export function createBillingStandIn(standInStore, readWallMs = () => Date.now()
   // The delay follows the work, so that ending the app during a slow purchase interrupts a paid one.
   async function simulateCall(handleCall) {
     const config = await readConfig();
-    if (config.billingMode === 'offline')
+    if (config.billingMode === 'offline') {
       throw new BillingError('offline', 'billingMode is offline.');
+    }
     const result = await handleCall(config);
     if (config.billingMode === 'slow') await sleep(SLOW_DELAY_MS);
     return result;
@@ -79,8 +80,9 @@ export function createBillingStandIn(standInStore, readWallMs = () => Date.now()
         const plan = Object.keys(TEST_REFERENCES).find(
           (id) => TEST_REFERENCES[id] === purchaseRef.toUpperCase(),
         );
-        if (!plan)
+        if (!plan) {
           throw new BillingError('unknownReference', 'purchaseRef is not in TEST_REFERENCES.');
+        }
         return recordPurchase(
           purchases,
           purchases.find((purchase) => purchase.plan === plan) ?? createNewPurchase(plan),

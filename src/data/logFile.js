@@ -92,9 +92,9 @@ export async function readLogFile(file, onProgress) {
     batch.forEach((source, offset) => {
       const entry = normalizeEntry(migrateData({ kind: 'entry', format, data: source ?? {} }));
       const problem = findEntryProblem(entry, isKnownMethodId);
-      if (problem)
+      if (problem) {
         result.problems.push(`${describeEntry(entry, startIndex + offset)}: ${problem}.`);
-      else result.entries.push(entry);
+      } else result.entries.push(entry);
     });
     onProgress?.((startIndex + batch.length) / sources.length);
   });

@@ -6,8 +6,9 @@ export function planMerge(entries, importedEntries) {
   const newestImportedById = new Map();
   for (const entry of importedEntries) {
     const duplicate = newestImportedById.get(entry.id);
-    if (!duplicate || entry.updatedAt > duplicate.updatedAt)
+    if (!duplicate || entry.updatedAt > duplicate.updatedAt) {
       newestImportedById.set(entry.id, entry);
+    }
   }
 
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));

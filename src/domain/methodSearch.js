@@ -3,10 +3,12 @@ import { foldText, splitSearchTerms } from './text.js';
 const SEPARATORS = /[\s.,-]/g;
 
 function isMatch(method, terms) {
-if (terms.length === 0) return true;
-// Separators are dropped so that "frenchpress" and "v-60" match.
-const compactNames = foldText([method.name, ...method.aliases].join('|')).replace(SEPARATORS, '').split('|');
-return compactNames.some((name) => terms.every((term) => name.includes(term)));
+  if (terms.length === 0) return true;
+  // Separators are dropped so that "frenchpress" and "v-60" match.
+  const compactNames = foldText([method.name, ...method.aliases].join('|'))
+    .replace(SEPARATORS, '')
+    .split('|');
+  return compactNames.some((name) => terms.every((term) => name.includes(term)));
 }
 
 /** Filters by name or alias, and by `family` unless it is null. */

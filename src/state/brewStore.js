@@ -85,8 +85,9 @@ export function createBrewStore({ services, database, settings, snackbar, tastin
       const now = readClock();
 
       let session = transition(activeBrew.session, steps, now);
-      if (settings.getState().isAutoAdvanceEnabled)
+      if (settings.getState().isAutoAdvanceEnabled) {
         session = advanceExpiredSteps(session, steps, now);
+      }
       const hasChanged = session !== activeBrew.session;
       const brew = hasChanged ? { ...activeBrew, session } : activeBrew;
       const reading = getReading(session, steps, now);

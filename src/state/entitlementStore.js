@@ -47,8 +47,9 @@ export function createEntitlementStore({ services, database }) {
     }
 
     async function runTransaction(transaction) {
-      if (get().isTransacting)
+      if (get().isTransacting) {
         throw new CodedError('inFlight', 'A store transaction is in flight.');
+      }
       set({ isTransacting: true });
       try {
         await loadCache();

@@ -42,8 +42,9 @@ test('Acceptance check 2: Recipe card', async ({ app }) => {
     { useInnerText: true },
   );
   await expect(app.getByTestId('step-row')).toHaveCount(10);
-  for (const text of [theory, pairing, history, ...mistakes])
+  for (const text of [theory, pairing, history, ...mistakes]) {
     await expect(app.getText(text)).toBeVisible();
+  }
 });
 
 test('Acceptance check 3: Log from recipe', async ({ app }) => {

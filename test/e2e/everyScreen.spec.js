@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { getViewport } from '../support/browser.js';
 import { emulateFontScale } from '../support/fontScale.js';
-import { SCREEN_TOURS } from '../support/screenTours.js';
+import { SCREEN_SCENARIOS } from '../support/screenScenarios.js';
 import { createEntries } from '../support/seedData.js';
 import { expect, test } from './fixtures.js';
 
@@ -27,7 +27,7 @@ function findClippedTexts() {
 
 async function findSeriousViolations(app) {
   const analysis = new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
-  // axe waits on timers, which do not fire while a tour has the clock paused.
+  // axe waits on timers, which do not fire while a scenario has the clock paused.
   let results;
   while (!results) results = await Promise.race([analysis, app.page.clock.runFor(1)]);
   return results.violations
@@ -35,8 +35,8 @@ async function findSeriousViolations(app) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-  test.describe(`${tourName} screens`, () => {
+for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
+  test.describe(`${scenarioName} screens`, () => {
     test("log no console error and request only the app's own files", async ({
       app,
       page,
@@ -49,7 +49,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
         (request) => !request.url().startsWith(previewUrl) && problems.push(request.url()),
       );
 
-      await runTour(app, () => app.finishAnimations());
+      await runScenario(app, () => app.finishAnimations());
 
       expect(problems).toEqual([]);
     });
@@ -57,7 +57,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
     for (const colorScheme of ['light', 'dark']) {
       test(`have no serious axe violation in the ${colorScheme} theme`, async ({ app, page }) => {
         await page.emulateMedia({ colorScheme });
-        await runTour(app, async (screenName) => {
+        await runScenario(app, async (screenName) => {
           await app.finishAnimations();
           expect.soft(await findSeriousViolations(app), screenName).toEqual([]);
         });
@@ -67,7 +67,7 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
     test('clip no text at 320 wide with 200% text', async ({ app, page }) => {
       await page.setViewportSize(getViewport(320, 568));
       await emulateFontScale(page, 2);
-      await runTour(app, async (screenName) => {
+      await runScenario(app, async (screenName) => {
         await app.finishAnimations();
         expect.soft(await page.evaluate(findClippedTexts), screenName).toEqual([]);
       });

@@ -22,8 +22,9 @@ function observeTextElements(fontScale) {
       scaledElements.add(element);
       const multiplier = getMultiplier(element);
       for (const property of ['fontSize', 'lineHeight']) {
-        if (element.style[property])
+        if (element.style[property]) {
           element.style[property] = `${parseFloat(element.style[property]) * multiplier}px`;
+        }
       }
     }
   }).observe(document, { childList: true, subtree: true });

@@ -24,8 +24,9 @@ async function emitKeyboardEvent(eventName, height) {
 function getTotalPadding(paddingName) {
   let totalPadding = 0;
   for (let element = screen.getByText('Content'); element; element = element.parent) {
-    if (element.type === 'View')
+    if (element.type === 'View') {
       totalPadding += StyleSheet.flatten(element.props.style)[paddingName] ?? 0;
+    }
   }
   return totalPadding;
 }

@@ -18,8 +18,9 @@ function ApplyButton({ change, tasting, recipe, onApply }) {
   );
   const value = change.field === 'tempC' ? formatCelsius(change.value) : formatGrams(change.value);
 
-  if (isApplied)
+  if (isApplied) {
     return <ActionButton disabled variant="text" icon="check" label={`Applied ${value}`} />;
+  }
   return <ActionButton label={`Apply ${value}`} onPress={() => onApply(parameters)} />;
 }
 

@@ -68,9 +68,10 @@ export function StepPrompt({ brew: { recipe, session }, isFinishing }) {
   const awaySec = Math.round(session.awayMs / 1000);
   const nextStep = recipe.steps[session.stepIndex + 1];
 
-  if (awaySec > 0 && isTimedStep(recipe.steps[session.stepIndex]))
+  if (awaySec > 0 && isTimedStep(recipe.steps[session.stepIndex])) {
     return <CatchUpOffer awaySec={awaySec} />;
-  if (isFinishing)
+  }
+  if (isFinishing) {
     return (
       <ActionButton
         variant="outlined"
@@ -79,5 +80,6 @@ export function StepPrompt({ brew: { recipe, session }, isFinishing }) {
         style={tw`min-h-16`}
       />
     );
+  }
   return nextStep ? <NextStepPreview step={nextStep} /> : null;
 }

@@ -55,8 +55,9 @@ export function PlanList({
 }) {
   const { tw } = useAppTheme();
 
-  if (status === 'loading')
+  if (status === 'loading') {
     return <LoadingState message="Loading prices…" style={tw`min-h-52 rounded-xl bg-surface`} />;
+  }
   if (status === 'error') {
     return (
       <Notice isError message="Prices could not be loaded. Check your connection.">

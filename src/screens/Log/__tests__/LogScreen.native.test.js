@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
-  advanceTime, fireAndFlush, openTab,
+  advanceTime,
+  fireAndFlush,
+  openTab,
   pressButton,
   pressControl,
   queryHeading,
@@ -29,16 +31,16 @@ test('shows an edited rating in the row', async () => {
 });
 
 test.each([
-[-100, true],
-[-30, false],
+  [-100, true],
+  [-30, false],
 ])('a swipe of %d points asks to delete: %s', async (translationX, isConfirmationExpected) => {
-await renderApp({ entryCount: 1 });
-await openTab('Log');
+  await renderApp({ entryCount: 1 });
+  await openTab('Log');
 
-act(() => fireGestureHandler(getByGestureTestId('swipe-to-delete'), [{ translationX }]));
-await advanceTime(200);
+  act(() => fireGestureHandler(getByGestureTestId('swipe-to-delete'), [{ translationX }]));
+  await advanceTime(200);
 
-expect(queryHeading('Delete this brew?') !== null).toBe(isConfirmationExpected);
+  expect(queryHeading('Delete this brew?') !== null).toBe(isConfirmationExpected);
 });
 
 describe('the screen reader’s Delete action', () => {
