@@ -163,7 +163,7 @@ export function createTheme(colorScheme, fontScale = 1) {
     colors,
     familyColors: isDark ? DARK_FAMILY_COLORS : LIGHT_FAMILY_COLORS,
     tw: createTailwind({
-      theme: { colors, extend: { maxWidth: { content: '600px' } } },
+      theme: { colors, extend: { maxWidth: { content: '680px' } } },
     }),
     paper: createPaperTheme(colors, isDark ? LIGHT_COLORS : DARK_COLORS, isDark),
     navigation: createNavigationTheme(colors, isDark),
