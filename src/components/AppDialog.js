@@ -7,7 +7,7 @@ import { ActionButton } from './ActionButton.js';
 import { AppText } from './AppText.js';
 import { useOpenModal } from './ModalBackground.js';
 
-const MAX_WIDTH = 420;
+const MAX_WIDTH = 380;
 const WINDOW_FRACTION = { width: 0.88, height: 0.84 };
 
 /** A centred dialog that is visible while mounted. Without `confirmLabel` it has one button. */
