@@ -1,12 +1,5 @@
 import { formatDuration, formatGrams } from '../../src/domain/format.js';
-import {
-  describeBloom,
-  describeCoffee,
-  describeGrind,
-  describeRatio,
-  describeTemperature,
-  describeWater,
-} from '../../src/domain/recipeLabels.js';
+import { listRecipeFigures } from '../../src/domain/recipeLabels.js';
 
 const COACH_RULES = `You are the barista coach in Pourwell, a coffee brewing app. The user's message is one question from a home brewer about the recipe below.
 
@@ -16,15 +9,6 @@ Rules:
 - When you troubleshoot, recommend one change at a time: give its exact size, say what it does to the taste, and keep everything else the same.
 - The recipe below is on the user's screen. Quote its figures exactly, and start from them unless the question gives others. Use grams, °C and seconds, never "to taste".
 - You cannot see earlier questions or the user's brew log. If a detail is missing, state your assumption instead of asking for it.`;
-
-const FIGURE_DESCRIBERS = [
-  describeCoffee,
-  describeWater,
-  describeRatio,
-  describeGrind,
-  describeTemperature,
-  describeBloom,
-];
 
 function formatFigure({ label, value, note }) {
   return note ? `${label}: ${value} (${note})` : `${label}: ${value}`;
@@ -43,7 +27,7 @@ function formatRecipe(recipe) {
   return [
     `Method: ${recipe.name}`,
     `Equipment: ${recipe.equipment.join('; ')}`,
-    ...FIGURE_DESCRIBERS.map((describeFigure) => formatFigure(describeFigure(recipe))),
+    ...listRecipeFigures(recipe).map(formatFigure),
     ...recipe.ingredients.map(({ name, weightG }) => `${name}: ${formatGrams(weightG)}`),
     `Total time: ${formatDuration(recipe.totalTimeSec)}`,
     'Preparation:',

@@ -59,6 +59,18 @@ export function describeBloom({ bloomWaterG, bloomSec }) {
   return { label: 'Bloom', value: formatGrams(bloomWaterG), note: formatDuration(bloomSec) };
 }
 
+/** The recipe card, as both Method detail and the coach's instruction present it. */
+export function listRecipeFigures(recipe) {
+  return [
+    describeCoffee(recipe),
+    describeWater(recipe),
+    describeRatio(recipe),
+    describeGrind(recipe),
+    describeTemperature(recipe),
+    describeBloom(recipe),
+  ];
+}
+
 /** Summarizes a log entry or a tasting in one line: "15 g to 250 g · 2:45 · Grind: 22 clicks". */
 export function summarizeBrew({ coffeeG, waterG, brewTimeSec, grindNote }) {
   const parts = [`${formatGrams(coffeeG)} to ${formatGrams(waterG)}`];
