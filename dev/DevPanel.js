@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '../src/components/ActionButton.js';
 import { AppText } from '../src/components/AppText.js';
-import { ChoiceChip } from '../src/components/ChoiceChip.js';
+import { ChoiceGroup } from '../src/components/ChoiceGroup.js';
 import { DECIMAL_INPUT_PROPS, Field, TextField } from '../src/components/Field.js';
 import { Screen, ScreenBody, ScreenHeader } from '../src/components/Screen.js';
 import { Section } from '../src/components/Section.js';
@@ -30,29 +29,14 @@ const BILLING_MODES = {
 const COACH_MODES = { answer: 'Answer', fail: 'Fail', timeout: 'Time out', offline: 'Offline' };
 const SAMPLE_METHOD_IDS = ['v60', 'espresso', 'v60', 'french-press', 'moka-pot'];
 
-function ModePicker({ label, modes, selectedMode, onSelect }) {
-  return (
-    <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-x-2`}>
-      {Object.entries(modes).map(([mode, modeLabel]) => (
-        <ChoiceChip
-          key={mode}
-          label={modeLabel}
-          isSelected={mode === selectedMode}
-          onPress={() => onSelect(mode)}
-        />
-      ))}
-    </View>
-  );
-}
-
 function CoachControls({ standInStore }) {
   const { config, updateConfig, coachServerUrl, lastCoachRequestBody } = useStore(standInStore);
   return (
     <Section title="Coach stand-in">
-      <ModePicker
+      <ChoiceGroup
         label="Coach mode"
-        modes={COACH_MODES}
-        selectedMode={config.coachMode}
+        optionLabels={COACH_MODES}
+        selectedOption={config.coachMode}
         onSelect={(coachMode) => updateConfig({ coachMode })}
       />
       <TextField
@@ -91,10 +75,10 @@ function BillingControls({ standInStore, services, onRelaunch }) {
 
   return (
     <Section title="Billing stand-in">
-      <ModePicker
+      <ChoiceGroup
         label="Billing mode"
-        modes={BILLING_MODES}
-        selectedMode={config.billingMode}
+        optionLabels={BILLING_MODES}
+        selectedOption={config.billingMode}
         onSelect={(billingMode) => updateConfig({ billingMode })}
       />
       <AppText tone="muted" selectable>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import appConfig from '../../../app.json';
 import Logo from '../../../assets/brand/logo.svg';
 import { AppText } from '../../components/AppText.js';
-import { ChoiceChip } from '../../components/ChoiceChip.js';
+import { ChoiceGroup } from '../../components/ChoiceGroup.js';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { PRIVACY_SUMMARY } from '../../constants/legalTexts.js';
@@ -18,21 +18,16 @@ import { ActionRow, SwitchRow } from './SettingsRows.js';
 const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
 function ThemePicker() {
-  const { tw } = useAppTheme();
   const selectedPreference = useSettingsStore((state) => state.themePreference);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   return (
-    <View role="radiogroup" aria-label="Theme" style={tw`flex-row flex-wrap gap-x-2`}>
-      {Object.entries(THEME_LABELS).map(([themePreference, label]) => (
-        <ChoiceChip
-          key={themePreference}
-          label={label}
-          isSelected={themePreference === selectedPreference}
-          onPress={() => updateSettings({ themePreference })}
-        />
-      ))}
-    </View>
+    <ChoiceGroup
+      label="Theme"
+      optionLabels={THEME_LABELS}
+      selectedOption={selectedPreference}
+      onSelect={(themePreference) => updateSettings({ themePreference })}
+    />
   );
 }
 
