@@ -88,15 +88,17 @@ export async function readLogFile(file, onProgress) {
   const { format, entries: sources } = parseLogDocument(await file.readText());
 
   const result = { entries: [], problems: [] };
-  await forEachBatch(sources, (batch, startIndex) => {
+  function validateBatch(batch, startIndex) {
     batch.forEach((source, offset) => {
       const entry = normalizeEntry(migrateData({ kind: 'entry', format, data: source ?? {} }));
       const problem = findEntryProblem(entry, isKnownMethodId);
       if (problem) {
         result.problems.push(`${describeEntry(entry, startIndex + offset)}: ${problem}.`);
-      } else result.entries.push(entry);
+      } else {
+        result.entries.push(entry);
+      }
     });
-    onProgress?.((startIndex + batch.length) / sources.length);
-  });
+  }
+  await forEachBatch(sources, validateBatch, onProgress);
   return result;
 }

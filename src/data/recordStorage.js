@@ -96,8 +96,13 @@ export function createRecordStorage(storage) {
       return inspectRecord(kind, [key, text], (item) => isValid(item) && prefix + item.id === key);
     }
 
-    async function listKeys(keyPrefix) {
-      return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    async function listKeys(keyPrefixes) {
+      const keys = await storage.getAllKeys();
+      return keys.filter((key) => keyPrefixes.some((keyPrefix) => key.startsWith(keyPrefix)));
+    }
+
+    function writeBatch(batch) {
+      return writePairs(batch.map((item) => [prefix + item.id, encodeRecord(item)]));
     }
 
     return {
@@ -108,27 +113,20 @@ export function createRecordStorage(storage) {
       },
 
       async readAll(onProgress) {
-        const keys = await listKeys(prefix);
         const result = { items: [], damagedIds: [], newerIds: [] };
-        await forEachBatch(keys, async (batch, startIndex) => {
+        async function readBatch(batch) {
           for (const [key, text] of await storage.multiGet(batch)) {
             const { state, data } = inspectItem([key, text]);
             if (state === 'valid') result.items.push(data);
             if (state === 'damaged') result.damagedIds.push(key.slice(prefix.length));
             if (state === 'newer') result.newerIds.push(key.slice(prefix.length));
           }
-          onProgress?.((startIndex + batch.length) / keys.length);
-        });
+        }
+        await forEachBatch(await listKeys([prefix]), readBatch, onProgress);
         return result;
       },
 
-      write: (items, onProgress) =>
-        enqueueWrite(() =>
-          forEachBatch(items, async (batch, startIndex) => {
-            await writePairs(batch.map((item) => [prefix + item.id, encodeRecord(item)]));
-            onProgress?.((startIndex + batch.length) / items.length);
-          }),
-        ),
+      write: (items, onProgress) => enqueueWrite(() => forEachBatch(items, writeBatch, onProgress)),
 
       remove: (ids) =>
         enqueueWrite(() =>
@@ -138,10 +136,7 @@ export function createRecordStorage(storage) {
       /** Removes every item, including unreadable items and their `damaged:` copies. */
       clear: () =>
         enqueueWrite(async () => {
-          const keys = [
-            ...(await listKeys(prefix)),
-            ...(await listKeys(DAMAGED_KEY_PREFIX + prefix)),
-          ];
+          const keys = await listKeys([prefix, DAMAGED_KEY_PREFIX + prefix]);
           await forEachBatch(keys, (batch) => storage.multiRemove(batch));
         }),
     };
