@@ -2,13 +2,8 @@ import { formatCelsius, formatDuration, formatGrams } from './format.js';
 import { clampToRange, isInRange, TEMPERATURE_RANGE_C, WATER_RANGE_G } from './limits.js';
 import { computeRatio, formatRatio } from './ratio.js';
 import { roundTo } from './rounding.js';
-import {
-  ADJUSTMENTS,
-  BREWER_RULES,
-  COMMON_RULES,
-  OBSERVATIONS,
-  TASTE_LABELS,
-} from './tasteRules.js';
+import { ADJUSTMENTS, OBSERVATIONS, TASTE_LABELS } from './tasteAdjustments.js';
+import { BREWER_RULES, COMMON_RULES } from './tasteRules.js';
 
 /**
  * @typedef {object} TasteAdvice
@@ -117,16 +112,19 @@ function formatTimeDifference(method, brew) {
   return formatDuration(Math.round(differenceSec / resolutionSec) * resolutionSec);
 }
 
+export function formatFieldValue(field, value) {
+  return field === 'tempC' ? formatCelsius(value) : formatGrams(value);
+}
+
 function renderAdviceText(template, { method, brew, taste, change }) {
-  const formatField = change?.field === 'tempC' ? formatCelsius : formatGrams;
   const formatters = {
     taste: () => TASTE_LABELS[taste],
     dose: () => formatDose(method, brew),
     ratio: () => formatRatio(computeRatio(brew)),
     recipeTime: () => formatDuration(method.totalTimeSec),
     timeDifference: () => formatTimeDifference(method, brew),
-    from: () => formatField(brew[change.field]),
-    to: () => formatField(change.value),
+    from: () => formatFieldValue(change.field, brew[change.field]),
+    to: () => formatFieldValue(change.field, change.value),
   };
   return template.replace(/\{(\w+)\}/g, (_, name) => formatters[name]());
 }

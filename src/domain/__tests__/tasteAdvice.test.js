@@ -8,7 +8,8 @@ import {
   WATER_RANGE_G,
 } from '../limits.js';
 import { getTasteAdvice } from '../tasteAdvice.js';
-import { ADJUSTMENTS, BREWER_RULES, COMMON_RULES, OBSERVATIONS } from '../tasteRules.js';
+import { ADJUSTMENTS, OBSERVATIONS } from '../tasteAdjustments.js';
+import { BREWER_RULES, COMMON_RULES } from '../tasteRules.js';
 
 const TASTES = ['sour', 'bitter', 'dry', 'weak', 'strong', 'balanced'];
 const TIME_FACTORS = { fast: 0.6, onTime: 1, slow: 1.4 };

@@ -1,9 +1,8 @@
 import { ActionButton } from '../../components/ActionButton.js';
 import { AdviceCard } from '../../components/AdviceCard.js';
 import { getMethod } from '../../data/methods.js';
-import { formatCelsius, formatGrams } from '../../domain/format.js';
 import { getParameters } from '../../domain/recipe.js';
-import { getTasteAdvice } from '../../domain/tasteAdvice.js';
+import { formatFieldValue, getTasteAdvice } from '../../domain/tasteAdvice.js';
 import { useTastingStore } from '../../hooks/useStores.js';
 
 function ApplyButton({ change, tasting, recipe, onApply }) {
@@ -16,7 +15,7 @@ function ApplyButton({ change, tasting, recipe, onApply }) {
   const isApplied = ['coffeeG', 'waterG', change.field].every(
     (field) => recipe[field] === parameters[field],
   );
-  const value = change.field === 'tempC' ? formatCelsius(change.value) : formatGrams(change.value);
+  const value = formatFieldValue(change.field, change.value);
 
   if (isApplied) {
     return <ActionButton disabled variant="text" icon="check" label={`Applied ${value}`} />;
