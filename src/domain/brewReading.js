@@ -30,6 +30,10 @@ export function getStepProgress(step, stepElapsedMs) {
   return clampToRange(stepElapsedMs / (step.durationSec * 1000), { min: 0, max: 1 });
 }
 
+export function isStepExpired(step, stepElapsedMs) {
+  return getStepProgress(step, stepElapsedMs) === 1;
+}
+
 /** Counts down to the end of a timed step ("0:06"), then counts the overrun ("+0:08"). */
 export function formatStepTimer(step, stepElapsedMs) {
   const remainingSec = step.durationSec - Math.floor(Math.max(0, stepElapsedMs) / 1000);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useAppTheme.js';
 import { useBrewStore, useSettingsStore } from '../../hooks/useStores.js';
-import { getStepProgress } from '../../domain/brewReading.js';
+import { isStepExpired } from '../../domain/brewReading.js';
 import { ControlButton } from './ControlButton.js';
 import { StepPrompt } from './StepPrompt.js';
 
@@ -19,9 +19,7 @@ export function BrewControls({ brew }) {
   const pauseBrew = useBrewStore((state) => state.pauseBrew);
   const resumeBrew = useBrewStore((state) => state.resumeBrew);
   const isCountingIn = useBrewStore(({ reading }) => reading.stepElapsedMs < 0);
-  const isExpired = useBrewStore(
-    ({ reading }) => getStepProgress(step, reading.stepElapsedMs) === 1,
-  );
+  const isExpired = useBrewStore(({ reading }) => isStepExpired(step, reading.stepElapsedMs));
   const isAutoAdvanceEnabled = useSettingsStore((state) => state.isAutoAdvanceEnabled);
 
   const isFinishing = step === recipe.steps.at(-1) && !isCountingIn;

@@ -1,6 +1,6 @@
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
-import { getStepProgress } from '../../domain/brewReading.js';
+import { isStepExpired } from '../../domain/brewReading.js';
 import { getSteepReadyAtMs } from '../../domain/brewSession.js';
 import { formatDayAndTime } from '../../domain/dates.js';
 import { useAppTheme } from '../../hooks/useAppTheme.js';
@@ -10,7 +10,7 @@ export function SteepStatus({ brew: { recipe, session } }) {
   const { tw, familyColors } = useAppTheme();
   const localDay = useClockStore((state) => state.localDay);
   const step = recipe.steps[session.stepIndex];
-  const isReady = useBrewStore(({ reading }) => getStepProgress(step, reading.stepElapsedMs) === 1);
+  const isReady = useBrewStore(({ reading }) => isStepExpired(step, reading.stepElapsedMs));
   const readyTime = formatDayAndTime(getSteepReadyAtMs(session, recipe.steps), localDay);
 
   return (

@@ -2,7 +2,7 @@ import { Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { MethodPicture } from '../../components/MethodPicture.js';
-import { formatStepTimer } from '../../domain/brewReading.js';
+import { formatStepTimer, isStepExpired } from '../../domain/brewReading.js';
 import { formatDuration, formatGrams } from '../../domain/format.js';
 import { isPourStep, isSteepStep, isTimedStep } from '../../domain/recipe.js';
 import { roundTo } from '../../domain/rounding.js';
@@ -64,7 +64,7 @@ function CountIn(props) {
 /** Returns 'countIn', 'active' or 'overrun'. */
 function getPhase(step, stepElapsedMs) {
   if (stepElapsedMs < 0) return 'countIn';
-  return isTimedStep(step) && stepElapsedMs >= step.durationSec * 1000 ? 'overrun' : 'active';
+  return isStepExpired(step, stepElapsedMs) ? 'overrun' : 'active';
 }
 
 function getCaption(recipe, step, phase) {
