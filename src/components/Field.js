@@ -43,7 +43,7 @@ export function Field({ label, note, error, style, children }) {
 }
 
 /** A filled TextInput with an optional trailing `unit`. */
-export function InputBox({ label, unit, hasError, style, onBlur, ...inputProps }) {
+export function InputBox({ label, unit, hasError, style, ...inputProps }) {
   const { tw, colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -67,10 +67,7 @@ export function InputBox({ label, unit, hasError, style, onBlur, ...inputProps }
         // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
         scrollEnabled={inputProps.multiline ? false : undefined}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
+        onBlur={() => setIsFocused(false)}
         style={[
           TYPOGRAPHY.input,
           tw.style(

@@ -41,7 +41,7 @@ export function BrewSummary({ recipe }) {
           <AppText role="heading" aria-level={2} variant="header" style={tw`mt-3 text-center`}>
             Brew complete
           </AppText>
-          <AppText testID="brew-time" variant="display" tone="accent" maxFontSizeMultiplier={1.3}>
+          <AppText variant="display" tone="accent" maxFontSizeMultiplier={1.3}>
             {formatBrewTime(brewTimeSec)}
           </AppText>
           <AppText tone="muted" style={tw`text-center`}>
